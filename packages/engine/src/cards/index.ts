@@ -1,0 +1,5 @@
+export * from "./deck";
+export * from "./handClasses";
+export * from "./notation";
+export * from "./random";
+export * from "./readCards";
