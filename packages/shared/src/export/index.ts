@@ -1,0 +1,3 @@
+export * from "./csv";
+export type { CsvKind } from "./csvColumns";
+export * from "./json";

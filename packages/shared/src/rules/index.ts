@@ -1,0 +1,4 @@
+export * from "./edits";
+export * from "./money";
+export * from "./plans";
+export * from "./retention";
