@@ -1,4 +1,12 @@
 export type { HandEvent, PostKind, Pot, SeatAction, SeatFrame, TableFrame } from "./frames";
 export type { HandAction, HandLog, TournamentContext } from "./handLog";
+export { heroDecisions, type HeroDecision } from "./heroDecisions";
+export { ACTION_FAULTS, legalMoves, moveFault, type ActionFault, type LegalMoves } from "./legality";
+export { actionFault, bettingAfter, setupOf, toHandAction, toMove, tryAction } from "./loggedActions";
+export { applyMove, startBetting } from "./play";
+export { potOdds, type PotOdds } from "./potOdds";
+export { potsOf, settle, type Award } from "./pots";
 export * from "./seats";
+export { sizePresets, type SizePreset } from "./sizePresets";
+export { NOBODY, type BettingState } from "./state";
 export * from "./vocabulary";
