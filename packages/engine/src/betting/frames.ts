@@ -1,4 +1,5 @@
 import type { CardText } from "../cards";
+import type { MadeHand } from "../evaluator";
 import type { Position } from "./seats";
 import type { Move, Street } from "./vocabulary";
 
@@ -23,13 +24,14 @@ export type HandEvent =
   | ({ kind: "action"; actionIndex: number; seat: number; added: number } & SeatAction)
   | { kind: "return"; seat: number; amount: number }
   | { kind: "deal"; street: Street; cards: CardText[] }
-  | { kind: "show"; seat: number; cards: CardText[] }
+  | { kind: "show"; seat: number; cards: CardText[]; made: MadeHand | null }
   | {
       kind: "win";
       potIndex: number;
       potCount: number;
       seats: number[];
       amounts: number[];
+      made: MadeHand | null;
     };
 
 export interface SeatFrame {

@@ -41,3 +41,16 @@ export interface HandLog {
   pickedWinners: number[][];
   tournament: TournamentContext | null;
 }
+
+/** By seat: both hole cards, or null where they are not known. */
+export function handsBySeat({ stacks, heroSeat, holeCards, opponentCards }: HandLog): (CardText[] | null)[] {
+  return stacks.map((_, seat) => {
+    const cards = seat === heroSeat ? holeCards : opponentCards.find((held) => held.seat === seat)?.cards;
+    return cards?.length === 2 ? cards : null;
+  });
+}
+
+/** Every card that the hand names. */
+export function namedCards({ holeCards, board, opponentCards }: HandLog): CardText[] {
+  return [...holeCards, ...board, ...opponentCards.flatMap(({ cards }) => cards)];
+}
