@@ -1,0 +1,3 @@
+export * from "./prizeEquities";
+export * from "./riskMeter";
+export type { IcmPrecision } from "./timeGrid";

@@ -1,0 +1,123 @@
+import { groupRestOfField, NEGLIGIBLE, prizesAt } from "./restOfField";
+import { timeGrid, type IcmPrecision } from "./timeGrid";
+
+// Finishing order under Malmuth-Harville is a race: each player's clock rings at a rate equal to their stack, and
+// the first to ring takes first place. Equity is the integral, over the time of ringing, of the prize then left.
+
+interface Moment {
+  time: number;
+  weight: number;
+  /** By how many of the table have placed. */
+  prizes: number[];
+}
+
+/** Working space for one table, reused at every moment of every outcome. */
+interface Workspace {
+  /** Row after row: the chance that 0, 1, 2… of the seats before this one have placed. */
+  chances: Float64Array;
+  rowEnds: Int32Array;
+  waiting: Float64Array;
+  prizes: Float64Array;
+}
+
+function createWorkspace(seatCount: number, paidPlaces: number): Workspace {
+  return {
+    chances: new Float64Array(seatCount * Math.min(seatCount, paidPlaces) + 1),
+    rowEnds: new Int32Array(seatCount),
+    waiting: new Float64Array(seatCount),
+    prizes: new Float64Array(seatCount + 1)
+  };
+}
+
+function countEarlierSeats(
+  stacks: readonly number[],
+  time: number,
+  paidPlaces: number,
+  space: Workspace
+): void {
+  const { chances, rowEnds, waiting } = space;
+  const lastSeat = stacks.length - 1;
+  chances[0] = 1;
+  for (let seat = 0, rowStart = 0, rowEnd = 1; ; seat++) {
+    const stillWaiting = (waiting[seat] = Math.exp(-stacks[seat] * time));
+    rowEnds[seat] = rowEnd;
+    if (seat === lastSeat) return;
+    let next = rowEnd;
+    let movedUp = 0;
+    for (let cell = rowStart; cell < rowEnd; cell++) {
+      const chance = chances[cell];
+      const stays = chance * stillWaiting;
+      chances[next++] = stays + movedUp;
+      movedUp = chance - stays;
+    }
+    if (rowEnd - rowStart < paidPlaces && movedUp > NEGLIGIBLE) chances[next++] = movedUp;
+    rowStart = rowEnd;
+    rowEnd = next;
+  }
+}
+
+/**
+ * Walks back through the seats, folding each into the prizes, so that every seat meets the earlier ones as
+ * counts and the later ones as prizes. Adds each seat's term to `sums`, and says whether any still mattered.
+ */
+function addTerms(
+  moment: Moment,
+  floor: number,
+  tolerance: number,
+  space: Workspace,
+  sums: number[]
+): boolean {
+  const { chances, rowEnds, waiting, prizes } = space;
+  const { weight, prizes: fullPrizes } = moment;
+  for (let ahead = sums.length - 1; ahead >= 0; ahead--) prizes[ahead] = fullPrizes[ahead] - floor;
+  let mattered = false;
+  for (let seat = sums.length - 1; seat >= 0; seat--) {
+    const stillWaiting = waiting[seat];
+    const rowEnd = rowEnds[seat];
+    let expected = 0;
+    let prize = prizes[0];
+    for (let cell = seat === 0 ? 0 : rowEnds[seat - 1], ahead = 0; cell < rowEnd; cell++, ahead++) {
+      const nextPrize = prizes[ahead + 1];
+      expected += chances[cell] * prize;
+      prizes[ahead] = nextPrize + stillWaiting * (prize - nextPrize);
+      prize = nextPrize;
+    }
+    const term = weight * stillWaiting * expected;
+    const sum = (sums[seat] += term);
+    mattered ||= Math.abs(term) > tolerance * Math.abs(sum);
+  }
+  return mattered;
+}
+
+/**
+ * Prepares equities for up to `seatCount` positive stacks, in a tournament of about `totalChips`, against a fixed rest of the
+ * field. What the rest contributes at each moment is worked out once, when first needed.
+ */
+export function largeFieldEquities(
+  otherStacks: readonly number[],
+  payouts: readonly number[],
+  { seatCount, totalChips, precision }: { seatCount: number; totalChips: number; precision: IcmPrecision }
+): (stacks: readonly number[]) => number[] {
+  const paid = payouts.slice(0, otherStacks.length + seatCount);
+  const rest = groupRestOfField(otherStacks);
+  const { tolerance, pointAt } = timeGrid(totalChips, paid.length, precision);
+  const space = createWorkspace(seatCount, paid.length);
+  const moments: Moment[] = [];
+
+  function momentAt(index: number): Moment {
+    const { time, weight } = pointAt(index);
+    return { time, weight, prizes: prizesAt(rest, time, paid, seatCount) };
+  }
+
+  return (stacks) => {
+    // Everyone has the last place's prize for certain. Leaving it out ends the integral sooner.
+    const floor = paid[otherStacks.length + stacks.length - 1] ?? 0;
+    const sums = stacks.map((stack) => floor / stack);
+    for (let index = 0, goesOn = true; goesOn; index++) {
+      const moment = (moments[index] ??= momentAt(index));
+      countEarlierSeats(stacks, moment.time, paid.length, space);
+      goesOn = addTerms(moment, floor, tolerance, space, sums) || moment.time * totalChips < paid.length;
+    }
+    return sums.map((sum, seat) => sum * stacks[seat]);
+  };
+}

@@ -1,0 +1,23 @@
+// Reads one JSON question a line, such as {"kind": "icm", …}, and writes the engine's reply to each as a line.
+import { createInterface } from "node:readline";
+
+import { answerIcm } from "./icm";
+import { answerRisk } from "./risk";
+
+const ANSWERERS: Record<string, (question: never) => object> = {
+  icm: answerIcm,
+  risk: answerRisk
+};
+
+function replyTo(line: string): object {
+  try {
+    const question = JSON.parse(line);
+    return Object.hasOwn(ANSWERERS, question.kind) ? ANSWERERS[question.kind](question as never) : {};
+  } catch (error) {
+    return { error: String(error) };
+  }
+}
+
+for await (const line of createInterface({ input: process.stdin })) {
+  if (line.trim() !== "") console.log(JSON.stringify(replyTo(line)));
+}
