@@ -1,10 +1,12 @@
 // Reads one JSON question a line, such as {"kind": "icm", …}, and writes the engine's reply to each as a line.
 import { createInterface } from "node:readline";
 
+import { answerEquity } from "./equity";
 import { answerIcm } from "./icm";
 import { answerRisk } from "./risk";
 
 const ANSWERERS: Record<string, (question: never) => object> = {
+  equity: answerEquity,
   icm: answerIcm,
   risk: answerRisk
 };

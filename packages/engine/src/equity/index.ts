@@ -1,0 +1,3 @@
+export { equityAgainstRanges } from "./equityAgainstRanges";
+export { exactEquity } from "./exactEquity";
+export { knownCardsEquity } from "./knownCardsEquity";
