@@ -1,0 +1,36 @@
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import { useTextStyle, type TextVariant, type Tone } from "@/theme";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  bold?: boolean;
+  centered?: boolean;
+  /** Figures of equal width, for numbers that change in place or stand in a column. */
+  tabular?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  tone = "text",
+  bold,
+  centered,
+  tabular,
+  style,
+  ...rest
+}: AppTextProps) {
+  const textStyle = useTextStyle(variant, tone, bold);
+  return (
+    <Text
+      {...rest}
+      style={[styles.base, textStyle, centered && styles.centered, tabular && styles.tabular, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { flexShrink: 1, includeFontPadding: false },
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] }
+});

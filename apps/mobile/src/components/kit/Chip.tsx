@@ -1,0 +1,37 @@
+import { controlHeight, space } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Row } from "./Flex";
+import { Icon } from "./Icon";
+import type { IconName } from "./iconPaths";
+import { useSurfaces } from "./surfaces";
+import { Tappable, type TappableProps } from "./Tappable";
+
+interface ChipProps extends TappableProps {
+  label: string;
+  icon?: IconName;
+  /** Given, the chip is a switch; left out, it is a small button. */
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
+  const surfaces = useSurfaces();
+  const tone = selected ? "accentText" : "text";
+  return (
+    <Tappable
+      role={selected === undefined ? "button" : "checkbox"}
+      aria-checked={selected}
+      {...rest}
+      style={[surfaces.control, CHIP, selected && surfaces.chosen, style]}
+    >
+      <Row gap="xs" justify="center">
+        {icon && <Icon name={icon} tone={tone} size={16} />}
+        <AppText variant="small" bold centered tone={tone}>
+          {label}
+        </AppText>
+      </Row>
+    </Tappable>
+  );
+}
+
+const CHIP = { minHeight: controlHeight.least, paddingHorizontal: space.sm, maxWidth: "100%" } as const;

@@ -1,0 +1,3 @@
+export { Screen } from "./Screen";
+export { TabBar } from "./TabBar";
+export { useIsWide } from "./useIsWide";
