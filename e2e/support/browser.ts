@@ -5,7 +5,8 @@ import { chromium, type Browser, type BrowserContextOptions, type Page } from "p
 const SMALL_PHONE = { width: 360, height: 640 };
 
 export function launchBrowser() {
-  const executablePath = process.env.CHROMIUM ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
+  const executablePath =
+    process.env.CHROMIUM ?? execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
   return chromium.launch({ executablePath, args: ["--disable-gpu", "--disable-quic"] });
 }
 

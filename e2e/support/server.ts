@@ -9,7 +9,13 @@ export async function startServer(settings: Record<string, string> = {}) {
   const dataDir = await mkdtemp(path.join(tmpdir(), "trainer-e2e-"));
   const { DATABASE_URL: _ownDatabase, ...inherited } = process.env;
   const server = spawn(process.execPath, ["--import", "tsx", "apps/api/src/server.ts"], {
-    env: { ...inherited, PORT: "0", DATA_DIR: dataDir, WEB_DIR: path.resolve("apps/mobile/dist/web"), ...settings },
+    env: {
+      ...inherited,
+      PORT: "0",
+      DATA_DIR: dataDir,
+      WEB_DIR: path.resolve("apps/mobile/dist/web"),
+      ...settings
+    },
     stdio: ["ignore", "pipe", "inherit"]
   });
   const exited = once(server, "exit");

@@ -3,7 +3,10 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock")
 );
-jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default
+);
 
 jest.mock("expo-crypto", () => {
   const { randomUUID, randomFillSync } = require("node:crypto");
