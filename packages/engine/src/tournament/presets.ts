@@ -61,7 +61,10 @@ export const PRESETS: Preset[] = [
       levelHands: 8,
       payoutPct: [30, 20, 14, 10, 7.5, 6, 5, 4, 3.5]
     },
-    [200, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000, 60000]
+    [
+      200, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000,
+      60000
+    ]
   ),
   turbo(
     "8-max",
@@ -73,7 +76,10 @@ export const PRESETS: Preset[] = [
       levelHands: 8,
       payoutPct: [28, 19, 13, 9.5, 7.5, 5.5, 4.5, 4, 3.5, 3, 2.5]
     },
-    [200, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000, 60000]
+    [
+      200, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000,
+      60000
+    ]
   ),
   turbo(
     "9-max",
@@ -85,7 +91,10 @@ export const PRESETS: Preset[] = [
       levelHands: 8,
       payoutPct: [24, 16.5, 12, 9, 7, 5.5, 4.5, 3.7, 3.1, 2.7, 2.7, 2.4, 2.4, 2.25, 2.25]
     },
-    [200, 400, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000, 60000, 100000]
+    [
+      200, 400, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000, 60000,
+      100000
+    ]
   )
 ];
 
@@ -110,3 +119,6 @@ export function levelAt(preset: Preset, clock: number): number {
 export function blindsAt(preset: Preset, clock: number): BlindLevel {
   return preset.blindSchedule[levelAt(preset, clock) - 1];
 }
+
+export const averageStackOf = (preset: Preset, playersLeft: number): number =>
+  Math.round((preset.fieldSize * preset.startStack) / playersLeft);

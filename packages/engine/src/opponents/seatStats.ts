@@ -1,0 +1,69 @@
+import { applyMove, setupOf, startBetting, toMove, type HandLog } from "../betting";
+
+/** What anyone at the table could have counted about a player. The first four count hands. */
+export interface SeatStats {
+  hands: number;
+  /** Put chips in before the flop by choice. */
+  entered: number;
+  raisedPreflop: number;
+  showdowns: number;
+  /** Bets and raises after the flop. */
+  postflopBets: number;
+  postflopCalls: number;
+}
+
+/** Shares from 0 to 1, or null while there is nothing to divide by. */
+export interface SeatRates {
+  vpip: number | null;
+  pfr: number | null;
+  /** Bets and raises after the flop, as a share of those and calls together. */
+  aggression: number | null;
+}
+
+export const NO_STATS: SeatStats = {
+  hands: 0,
+  entered: 0,
+  raisedPreflop: 0,
+  showdowns: 0,
+  postflopBets: 0,
+  postflopCalls: 0
+};
+
+/** Each seat's counts for one finished hand. */
+export function statsOfHand(log: HandLog): SeatStats[] {
+  const stats = log.stacks.map(() => ({ ...NO_STATS, hands: 1 }));
+  const state = startBetting(setupOf(log));
+  for (const action of log.actions) {
+    const move = toMove(state, action);
+    const own = stats[action.seat];
+    const isAggressive = move.type === "bet" || move.type === "raise";
+    if (action.street === "preflop") {
+      if (isAggressive || move.type === "call") own.entered = 1;
+      if (isAggressive) own.raisedPreflop = 1;
+    } else if (isAggressive) own.postflopBets++;
+    else if (move.type === "call") own.postflopCalls++;
+    applyMove(state, move);
+  }
+  stats.forEach((own, seat) => (own.showdowns = state.liveCount > 1 && !state.folded[seat] ? 1 : 0));
+  return stats;
+}
+
+export function addStats(first: SeatStats, second: SeatStats): SeatStats {
+  return {
+    hands: first.hands + second.hands,
+    entered: first.entered + second.entered,
+    raisedPreflop: first.raisedPreflop + second.raisedPreflop,
+    showdowns: first.showdowns + second.showdowns,
+    postflopBets: first.postflopBets + second.postflopBets,
+    postflopCalls: first.postflopCalls + second.postflopCalls
+  };
+}
+
+export function ratesOf(stats: SeatStats): SeatRates {
+  const share = (count: number, total: number): number | null => (total > 0 ? count / total : null);
+  return {
+    vpip: share(stats.entered, stats.hands),
+    pfr: share(stats.raisedPreflop, stats.hands),
+    aggression: share(stats.postflopBets, stats.postflopBets + stats.postflopCalls)
+  };
+}

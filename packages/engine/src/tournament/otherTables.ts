@@ -1,0 +1,59 @@
+import type { Stage } from "../betting";
+import { randomBelow, randomUnit, shuffleFront, type RandomSource } from "../cards";
+import { allInChance } from "./allInRate";
+
+/** The usual swing of a pot that ends without an all-in, in big blinds. */
+const SMALL_POT_BB = 2;
+
+export interface TableConditions {
+  tableMax: number;
+  bigBlind: number;
+  stage: Stage;
+}
+
+/** An even-money bet, so that no stack gains or loses chips on average. */
+function gamble(stacks: number[], first: number, second: number, stake: number, random: RandomSource): void {
+  const won = randomBelow(random, 2) === 0 ? stake : -stake;
+  stacks[first] += won;
+  stacks[second] -= won;
+}
+
+function playTable(
+  stacks: number[],
+  table: number[],
+  conditions: TableConditions,
+  random: RandomSource
+): void {
+  const { bigBlind, stage } = conditions;
+  const shortestFirst = table.slice().sort((first, second) => stacks[first] - stacks[second]);
+  for (let rank = 0; rank < table.length - 1; rank++) {
+    const player = shortestFirst[rank];
+    const coveredBy = table.length - 1 - rank;
+    if (randomUnit(random) >= allInChance(stacks[player] / bigBlind, table.length, coveredBy, stage))
+      continue;
+    const rival = shortestFirst[rank + 1 + randomBelow(random, coveredBy)];
+    return gamble(stacks, player, rival, stacks[player], random);
+  }
+  const [first, second] = table;
+  const stake = SMALL_POT_BB * bigBlind;
+  if (stacks[first] > stake && stacks[second] > stake) gamble(stacks, first, second, stake, random);
+}
+
+/**
+ * The stacks after one hand at each table away from the hero. No cards are dealt there: the players are spread
+ * over balanced tables, and each table sees either an all-in, as often as a played table would, or a small pot.
+ */
+export function playOtherTables(
+  startStacks: number[],
+  conditions: TableConditions,
+  random: RandomSource
+): number[] {
+  const stacks = startStacks.slice();
+  const players = stacks.map((_, player) => player);
+  shuffleFront(random, players, players.length);
+  for (let tablesLeft = Math.ceil(players.length / conditions.tableMax); tablesLeft > 0; tablesLeft--) {
+    const table = players.splice(0, Math.ceil(players.length / tablesLeft));
+    if (table.length > 1) playTable(stacks, table, conditions, random);
+  }
+  return stacks;
+}
