@@ -1,7 +1,7 @@
 /** A chance too small to move any equity. */
 export const NEGLIGIBLE = 1e-18;
 
-/** The players away from the table. The largest group with equal stacks is counted in one go. */
+/** The players away from the table. Those who share one stack size are counted in one go. */
 export interface RestOfField {
   equalStack: number;
   equalCount: number;
@@ -16,15 +16,14 @@ interface PlacedCounts {
 }
 
 export function groupRestOfField(stacks: readonly number[]): RestOfField {
-  const counts = new Map<number, number>();
+  // A majority vote: it finds the common stack whenever there is one, and any other choice is only slower.
   let equalStack = 0;
-  let equalCount = 0;
-  for (const stack of stacks) {
-    const count = (counts.get(stack) ?? 0) + 1;
-    counts.set(stack, count);
-    if (count > equalCount) [equalStack, equalCount] = [stack, count];
+  for (let player = stacks.length - 1, lead = 0; player >= 0; player--) {
+    if (lead === 0) equalStack = stacks[player];
+    lead += stacks[player] === equalStack ? 1 : -1;
   }
-  return { equalStack, equalCount, unequalStacks: stacks.filter((stack) => stack !== equalStack) };
+  const unequalStacks = stacks.filter((stack) => stack !== equalStack);
+  return { equalStack, equalCount: stacks.length - unequalStacks.length, unequalStacks };
 }
 
 /** The binomial distribution, built outwards from its peak so that nothing underflows. */
@@ -35,7 +34,7 @@ function placedAmongEquals(
 ): PlacedCounts {
   const odds = Math.expm1(equalStack * time);
   const peak = Math.min(equalCount, Math.floor((equalCount + 1) / (1 + 1 / odds)));
-  const chances: number[] = new Array(Math.max(equalCount, paidPlaces) + 1);
+  const chances: number[] = new Array(paidPlaces);
   let total = (chances[peak] = 1);
   let fewest = peak;
   let most = peak;
