@@ -45,5 +45,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.sheet, borderTopWidth: 1, borderColor: palette.border },
   tabs: { flexDirection: "row", width: "100%", maxWidth: columnWidth.form, alignSelf: "center" },
-  tab: { flexGrow: 1, flexShrink: 1, minHeight: controlHeight.primary, alignItems: "center", gap: 2 }
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: "18%",
+    minHeight: controlHeight.primary,
+    alignItems: "center",
+    gap: 2
+  }
 }));

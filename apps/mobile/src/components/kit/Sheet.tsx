@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -29,7 +29,7 @@ function OpenSheet({ title, onClose, children, footer }: SheetProps) {
   const { t } = useTranslation("common");
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { drag, tapOutside, slide } = useSheetSlide(onClose);
+  const { drag, slide } = useSheetSlide(onClose);
 
   return (
     <Modal
@@ -40,9 +40,7 @@ function OpenSheet({ title, onClose, children, footer }: SheetProps) {
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <GestureDetector gesture={tapOutside}>
-          <View aria-hidden style={styles.scrim} />
-        </GestureDetector>
+        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
         <KeyboardAvoidingView
           behavior="padding"
           style={[styles.stage, { paddingTop: insets.top + space.xl }]}

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import type { ViewStyle } from "react-native";
-import { Gesture, type PanGesture, type TapGesture } from "react-native-gesture-handler";
+import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { useAnimatedStyle, useSharedValue, withTiming, type AnimatedStyle } from "react-native-reanimated";
 
 const RISE = 120;
@@ -9,7 +9,6 @@ const DISMISS_DRAG = 80;
 
 interface SheetSlide {
   drag: PanGesture;
-  tapOutside: TapGesture;
   slide: AnimatedStyle<ViewStyle>;
 }
 
@@ -26,9 +25,6 @@ export function useSheetSlide(onClose: () => void): SheetSlide {
       drop.set(withTiming(0, { duration: RISE_MS }));
       if (event.translationY > DISMISS_DRAG) onClose();
     });
-  const tapOutside = Gesture.Tap()
-    .runOnJS(true)
-    .onStart(() => onClose());
   const slide = useAnimatedStyle<ViewStyle>(() => ({ transform: [{ translateY: drop.get() }] }));
-  return { drag, tapOutside, slide };
+  return { drag, slide };
 }
