@@ -2,11 +2,13 @@
 import { createInterface } from "node:readline";
 
 import { answerEquity } from "./equity";
+import { answerHand } from "./hand";
 import { answerIcm } from "./icm";
 import { answerRisk } from "./risk";
 
 const ANSWERERS: Record<string, (question: never) => object> = {
   equity: answerEquity,
+  hand: answerHand,
   icm: answerIcm,
   risk: answerRisk
 };

@@ -39,14 +39,22 @@ export function playPosts(playback: Playback): void {
   if (state.toAct !== NOBODY) lastFrameOf(playback).toAct = state.toAct;
 }
 
+/** The fault of the log's next action, if there is one and it cannot be played. */
+function illegalNext(playback: Playback): HandNeed | null {
+  const actionIndex = lastFrameOf(playback).actionCount;
+  const action = playback.log.actions[actionIndex];
+  const code = action ? actionFault(playback.state, action) : null;
+  return code && { kind: "illegal", actionIndex, code };
+}
+
 function playRound(playback: Playback): HandNeed | null {
   const { log, state, record } = playback;
   while (state.toAct !== NOBODY) {
     const actionIndex = lastFrameOf(playback).actionCount;
     const action = log.actions[actionIndex];
     if (action === undefined) return { kind: "action", legal: legalMoves(state) };
-    const code = actionFault(state, action);
-    if (code !== null) return { kind: "illegal", actionIndex, code };
+    const illegal = illegalNext(playback);
+    if (illegal) return illegal;
 
     const { seat } = action;
     const move = toMove(state, action);
@@ -73,17 +81,15 @@ function dealStreet(playback: Playback, street: Street): HandNeed | null {
 }
 
 export function playBetting(playback: Playback): HandNeed | null {
-  const { log, state } = playback;
+  const { state } = playback;
   for (;;) {
     const need = playRound(playback);
     if (need) return need;
     openNextStreet(state);
-    if (state.toAct === NOBODY) break;
+    if (state.toAct === NOBODY) return illegalNext(playback);
     const missingCards = dealStreet(playback, state.street);
-    if (missingCards) return missingCards;
+    if (missingCards) return illegalNext(playback) ?? missingCards;
   }
-  const actionIndex = lastFrameOf(playback).actionCount;
-  return actionIndex < log.actions.length ? { kind: "illegal", actionIndex, code: "handOver" } : null;
 }
 
 /** Known hands turn up from the last aggressor of the final street, or else from the button's left. */
