@@ -1,0 +1,32 @@
+import path from "node:path";
+
+import fastifyStatic from "@fastify/static";
+import type { FastifyInstance } from "fastify";
+
+import { RequestFailure } from "../lib/failures";
+
+/** Expo puts a hash of the content into the name of every bundle and asset. */
+const HASHED_NAME = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
+
+/** Serves the web build, if there is one. Its screens are paths that only `index.html` knows. */
+export async function serveWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
+  if (webDir) {
+    await app.register(fastifyStatic, {
+      root: webDir,
+      cacheControl: false,
+      setHeaders: (response, file) =>
+        response.setHeader(
+          "cache-control",
+          HASHED_NAME.test(file) ? "public, max-age=31536000, immutable" : "no-cache"
+        )
+    });
+  }
+
+  app.setNotFoundHandler((request, reply) => {
+    const [pathname] = request.url.split("?");
+    const isScreen = !/^\/api(\/|$)/.test(pathname) && path.extname(pathname) === "";
+    if (!webDir || !isScreen || !["GET", "HEAD"].includes(request.method))
+      throw new RequestFailure("not_found");
+    return reply.sendFile("index.html");
+  });
+}

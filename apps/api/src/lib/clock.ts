@@ -1,0 +1,9 @@
+/** The time in milliseconds. Passed in, so that tests can move it. */
+export type Clock = () => number;
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export const isoTime = (time: number): string => new Date(time).toISOString();
+export const utcDayOf = (time: number): string => isoTime(time).slice(0, "YYYY-MM-DD".length);

@@ -1,0 +1,115 @@
+import type { KeptRecord } from "@trainer/shared/rules";
+import type { RecordEdit, RecordKind } from "@trainer/shared/schemas";
+
+import type { Database, Transaction } from "../../lib/database";
+import type { StoredUser } from "../accounts/accountsRepository";
+
+export interface StoredEdit {
+  edit: RecordEdit;
+  clampedEdits: string[];
+}
+
+/** One user's records, while nobody else can change them. */
+export interface LockedRecords {
+  user: StoredUser;
+  find(edits: RecordEdit[]): Promise<StoredEdit[]>;
+  oldest(kind: RecordKind, count: number): Promise<KeptRecord[]>;
+  /** Stamps the versions one apart, from `firstStamp` up. */
+  write(versions: StoredEdit[], firstStamp: number): Promise<void>;
+}
+
+export interface RecordsRepository {
+  /** Null for an unknown user. */
+  withLock<Result>(userId: string, work: (records: LockedRecords) => Promise<Result>): Promise<Result | null>;
+  changedSince(
+    userId: string,
+    cursor: number,
+    count: number
+  ): Promise<{ kind: string; json: string; stamp: bigint }[]>;
+  /** The JSON text of the live records, oldest first, a page at a time. */
+  livePages(userId: string, kind: RecordKind): AsyncIterable<string[]>;
+}
+
+const PAGE_SIZE = 200;
+
+function lockedRecords(transaction: Transaction, user: StoredUser): LockedRecords {
+  return {
+    user,
+    async find(edits) {
+      const keys = JSON.stringify(edits.map(({ kind, record }) => ({ kind, id: record.id })));
+      // The subquery's LIMIT keeps this to index look-ups, however stale the planner's figures are.
+      const rows = await transaction.$queryRaw<{ kind: RecordKind; json: string; clampedEdits: string[] }[]>`
+        SELECT found.* FROM json_to_recordset(${keys}::text::json) AS wanted ("kind" text, "id" uuid), LATERAL (
+          SELECT "kind", "json", "clampedEdits"::text[] FROM "SyncedRecord"
+          WHERE "userId" = ${user.id}::uuid AND "kind" = wanted."kind" AND "id" = wanted."id" LIMIT 1) AS found`;
+      return rows.map(({ kind, json, clampedEdits }) => ({
+        edit: { kind, record: JSON.parse(json) },
+        clampedEdits
+      }));
+    },
+    async oldest(kind, count) {
+      const rows = await transaction.syncedRecord.findMany({
+        select: { id: true, createdAt: true },
+        where: { userId: user.id, kind, deleted: false },
+        orderBy: [{ createdAt: "asc" }, { id: "asc" }],
+        take: count
+      });
+      return rows.map(({ id, createdAt }) => ({ id, createdAt: createdAt.toISOString() }));
+    },
+    async write(versions, firstStamp) {
+      const rows = versions.map(({ edit: { kind, record }, clampedEdits }, index) => {
+        const { id, deleted, createdAt } = record;
+        return {
+          kind,
+          id,
+          json: JSON.stringify(record),
+          deleted,
+          createdAt,
+          stamp: firstStamp + index,
+          clampedEdits
+        };
+      });
+      await transaction.$executeRaw`
+        WITH written AS (
+          INSERT INTO "SyncedRecord" ("userId", "kind", "id", "json", "deleted", "createdAt", "stamp", "clampedEdits")
+          SELECT ${user.id}::uuid, * FROM json_to_recordset(${JSON.stringify(rows)}::text::json) AS given (
+            "kind" text, "id" uuid, "json" text, "deleted" boolean, "createdAt" timestamp, "stamp" bigint, "clampedEdits" uuid[])
+          ON CONFLICT ("userId", "kind", "id") DO UPDATE SET
+            "json" = EXCLUDED."json", "deleted" = EXCLUDED."deleted", "createdAt" = EXCLUDED."createdAt",
+            "stamp" = EXCLUDED."stamp", "clampedEdits" = EXCLUDED."clampedEdits"
+          RETURNING "stamp")
+        UPDATE "User" SET "lastStamp" = (SELECT max("stamp") FROM written) WHERE "id" = ${user.id}::uuid`;
+    }
+  };
+}
+
+export function recordsRepository(database: Database): RecordsRepository {
+  return {
+    withLock: (userId, work) =>
+      database.$transaction(async (transaction) => {
+        const [user] = await transaction.$queryRaw<StoredUser[]>`
+          SELECT * FROM "User" WHERE "id" = ${userId}::uuid FOR NO KEY UPDATE`;
+        return user ? work(lockedRecords(transaction, user)) : null;
+      }),
+    changedSince: (userId, cursor, count) =>
+      database.syncedRecord.findMany({
+        select: { kind: true, json: true, stamp: true },
+        where: { userId, stamp: { gt: cursor } },
+        orderBy: { stamp: "asc" },
+        take: count
+      }),
+    async *livePages(userId, kind) {
+      let after = { time: "-infinity", id: "00000000-0000-0000-0000-000000000000" };
+      for (;;) {
+        const rows = await database.$queryRaw<{ json: string; time: string; id: string }[]>`
+          SELECT "json", "createdAt"::text AS "time", "id" FROM "SyncedRecord"
+          WHERE "userId" = ${userId}::uuid AND "kind" = ${kind} AND NOT "deleted"
+            AND ("createdAt", "id") > (${after.time}::text::timestamp, ${after.id}::uuid)
+          ORDER BY "createdAt", "id" LIMIT ${PAGE_SIZE}`;
+        yield rows.map(({ json }) => json);
+        if (rows.length < PAGE_SIZE) return;
+        after = rows[rows.length - 1];
+      }
+    }
+  };
+}

@@ -1,0 +1,3 @@
+import { startServer } from "./startServer";
+
+await startServer(process.env);
