@@ -3,8 +3,8 @@ import { boardEvaluator } from "../evaluator";
 import type { Sliced } from "../slices";
 import { awardPots, BOARD_SIZE, toEquities } from "./potShares";
 
-/** Random deals between two yields, which keeps a nine-way slice within a few milliseconds. */
-const SAMPLES_PER_SLICE = 100;
+/** Hands dealt between two yields. It is low because nine ranges often clash and are dealt again. */
+const HANDS_PER_SLICE = 200;
 
 export const UNDEALT = -1;
 
@@ -46,6 +46,7 @@ export function* sampledEquity(
 ): Sliced<number[]> {
   const strengths: number[] = new Array(playerCount).fill(0);
   const shares = strengths.slice();
+  const samplesPerSlice = Math.ceil(HANDS_PER_SLICE / playerCount);
   for (let sample = 1; sample <= samples; sample++) {
     redeal();
     const board = cards.slice(2 * playerCount);
@@ -55,7 +56,7 @@ export function* sampledEquity(
       strengths[player] = strengthOf(cards[2 * player], cards[2 * player + 1]);
     }
     awardPots(strengths, 1, shares);
-    if (sample % SAMPLES_PER_SLICE === 0) yield;
+    if (sample % samplesPerSlice === 0) yield;
   }
   return toEquities(shares);
 }
