@@ -4,12 +4,14 @@ import { createInterface } from "node:readline";
 import { answerEquity } from "./equity";
 import { answerHand } from "./hand";
 import { answerIcm } from "./icm";
+import { answerPushFold } from "./pushFold";
 import { answerRisk } from "./risk";
 
 const ANSWERERS: Record<string, (question: never) => object> = {
   equity: answerEquity,
   hand: answerHand,
   icm: answerIcm,
+  pushfold: answerPushFold,
   risk: answerRisk
 };
 

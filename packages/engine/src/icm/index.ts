@@ -2,4 +2,5 @@ export * from "./handField";
 export * from "./handMeter";
 export * from "./prizeEquities";
 export * from "./riskMeter";
-export type { IcmPrecision } from "./timeGrid";
+export { groupRestOfField, prizesAt } from "./restOfField";
+export { timeGrid, type IcmPrecision } from "./timeGrid";

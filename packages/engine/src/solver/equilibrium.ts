@@ -68,7 +68,8 @@ export function refine(game: ShoveGame, ifFold: number, rough: RoughSolution): S
     for (let index = 0; round > 0 && index < calls.length; index++) {
       const best = classesBeating(shove, rough.equitiesToCall[index]);
       for (let handClass = 0; handClass < CLASS_COUNT; handClass++) {
-        if (best[handClass] !== calls[index].weights[handClass]) nudge(calls[index], handClass, best[handClass] - 0.5, step);
+        if (best[handClass] !== calls[index].weights[handClass])
+          nudge(calls[index], handClass, best[handClass] - 0.5, step);
       }
     }
     for (let handClass = 0; handClass < CLASS_COUNT; handClass++) {

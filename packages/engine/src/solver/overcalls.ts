@@ -9,7 +9,9 @@ type Showdown = number | { contenders: number[]; next: Showdown[] };
 function withStakesIn(posted: BettingState, stakes: number[], seats: number[]): BettingState {
   const folded = stakes.map((_, seat) => !seats.includes(seat));
   const contributions = posted.contributions.map((chips, seat) => (folded[seat] ? chips : stakes[seat]));
-  const stacks = posted.stacks.map((behind, seat) => behind + posted.contributions[seat] - contributions[seat]);
+  const stacks = posted.stacks.map(
+    (behind, seat) => behind + posted.contributions[seat] - contributions[seat]
+  );
   return { ...posted, folded, contributions, stacks };
 }
 
@@ -17,7 +19,9 @@ function showdownOf(state: BettingState, valueOf: (finalStacks: number[]) => num
   function after(winners: number[], pots: Pot[]): Showdown {
     const openPots = pots.filter(({ seats }) => !seats.some((seat) => winners.includes(seat)));
     if (openPots.length === 0) {
-      const strengths = state.stacks.map((_, seat) => (winners.includes(seat) ? -winners.indexOf(seat) : -Infinity));
+      const strengths = state.stacks.map((_, seat) =>
+        winners.includes(seat) ? -winners.indexOf(seat) : -Infinity
+      );
       return valueOf(settle(state, strengths).finalStacks);
     }
     const contenders = openPots[0].seats;

@@ -61,7 +61,8 @@ function slopesOf(prizes: number[], waiting: number[]): number[] {
     for (let rival = 0; rival < seat; rival++) {
       const gap = waiting[rival] - waiting[seat];
       if (gap === 0) continue;
-      slopes[seat * seatCount + rival] = slopes[rival * seatCount + seat] = (prizes[seat] - prizes[rival]) / gap;
+      slopes[seat * seatCount + rival] = slopes[rival * seatCount + seat] =
+        (prizes[seat] - prizes[rival]) / gap;
     }
   }
   return slopes;

@@ -71,7 +71,8 @@ export function preparePushFold(spot: PushFoldSpot): PushFoldStrategy {
     const { game, rough } = firstIn(shover);
     const { share } = standardShove(rough.classCount);
     return (valuesIfFoldedTo[shover] ??= valuesFoldedTo(shover + 1).map(
-      (ifFold, seat) => ifFold + share * (valueAfterShove(game, rough.calls, rough.typicalShove, seat, 0) - ifFold)
+      (ifFold, seat) =>
+        ifFold + share * (valueAfterShove(game, rough.calls, rough.typicalShove, seat, 0) - ifFold)
     ));
   }
 
@@ -111,7 +112,10 @@ export function preparePushFold(spot: PushFoldSpot): PushFoldStrategy {
 
   function callRange(index: number, allInIndexes: number[]): ClassWeights {
     const seats = [...allInIndexes, index];
-    if (seats.length < 2 || seats.some((seat, place) => seat > bigBlindIndex || seat <= (seats[place - 1] ?? -1))) {
+    if (
+      seats.length < 2 ||
+      seats.some((seat, place) => seat > bigBlindIndex || seat <= (seats[place - 1] ?? -1))
+    ) {
       throw new RangeError("A caller acts after the shover and the earlier callers");
     }
     const key = seats.join("");

@@ -125,7 +125,12 @@ export function valueAfterShove(
 }
 
 /** The equity at which a call is worth as much as a fold, given the ranges of the callers behind. */
-export function equityToCall(game: ShoveGame, calls: RangeTally[], typicalShove: number, index: number): number {
+export function equityToCall(
+  game: ShoveGame,
+  calls: RangeTally[],
+  typicalShove: number,
+  index: number
+): number {
   const { caller, isForced, shoverWins, callerWins } = game.duels[index];
   if (isForced) return 0;
   const ifFold = valueAfterShove(game, calls, typicalShove, caller, index + 1);
