@@ -10,10 +10,19 @@ import {
   type Card,
   type CardText
 } from "../cards";
-import { boardEvaluator } from "../evaluator";
+import { boardEvaluator, evaluateCards } from "../evaluator";
+import { handsBySeat, namedCards, type HandLog } from "./handLog";
+import { BOARD_SIZES } from "./vocabulary";
 
 /** The strengths that one seat could have on one board, weakest first; null where anything is possible. */
-export type Strengths = number[] | null;
+type Strengths = number[] | null;
+
+/** One way that the board could have looked. */
+export interface BoardReading {
+  /** What its five cards make by themselves. */
+  boardStrength: number;
+  bySeat: Strengths[];
+}
 
 /** Every way to give the forgotten suits a value, using no card twice and none of `taken`. */
 function completions(texts: CardText[], taken: Card[]): Card[][] {
@@ -48,27 +57,26 @@ function pairsOf(cards: Card[]): Card[][] {
   return cards.flatMap((first, index) => cards.slice(0, index).map((second) => [first, second]));
 }
 
-/**
- * For each way that a five-card board could have looked, what each of `hands` could have made on it.
- * `seen` is every card that the hand names, these included. Cards that one deck cannot hold tell us nothing.
- */
-export function possibleStrengths(
-  hands: (CardText[] | null)[],
-  board: CardText[],
-  seen: CardText[]
-): Strengths[][] {
-  if (findImpossibleCard(seen) !== null) return [hands.map(() => null)];
+/** What the `live` seats could have made on a complete board. Cards that one deck cannot hold tell us nothing. */
+export function readBoards(log: HandLog, live: number[]): BoardReading[] {
+  const hands = handsBySeat(log);
+  const seen = namedCards(log);
+  const board = log.board.slice(0, BOARD_SIZES.river);
+  if (findImpossibleCard(seen) !== null) return [{ boardStrength: 0, bySeat: hands.map(() => null) }];
   const known = seen.filter(hasKnownSuit).map(parseCard);
   const boards = new Map(completions(board, known).map((cards) => [flushPatternOf(cards), cards]));
+  // On a doubtful board an unseen hand could be anything; trying them all on every board would be slow.
+  const triesUnseen = boards.size === 1 && live.some((seat) => hands[seat] === null);
 
   return [...boards.values()].map((cards) => {
     const taken = [...known, ...cards];
     const strengthOf = boardEvaluator(cards);
     const strengthsOf = (holdings: Card[][]): number[] =>
       [...new Set(holdings.map((hole) => strengthOf(hole[0], hole[1])))].sort((low, high) => low - high);
-    // On a doubtful board an unseen hand could be anything; trying them all on every board would be slow.
-    const unseen =
-      boards.size === 1 && hands.includes(null) ? strengthsOf(pairsOf(deckWithout(taken))) : null;
-    return hands.map((hand) => (hand ? strengthsOf(completions(hand, taken)) : unseen));
+    const unseen = triesUnseen ? strengthsOf(pairsOf(deckWithout(taken))) : null;
+    return {
+      boardStrength: evaluateCards(cards),
+      bySeat: hands.map((hand, seat) => (hand && live.includes(seat) ? strengthsOf(completions(hand, taken)) : unseen))
+    };
   });
 }

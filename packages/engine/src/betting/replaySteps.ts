@@ -120,7 +120,7 @@ export function playRunOut(playback: Playback): HandNeed | null {
 export function playAwards(playback: Playback): { next: HandNeed; pots: PotResult[] } {
   const { log, state, record } = playback;
   const openPots = potsOf(state);
-  const showdown = state.liveCount > 1 ? readShowdown(log, handsBySeat(log), openPots[0].seats) : null;
+  const showdown = state.liveCount > 1 ? readShowdown(log, openPots[0].seats) : null;
   if (showdown && state.street === "river") showHands(playback, showdown);
 
   const pots = decidePots(log, openPots, showdown);
