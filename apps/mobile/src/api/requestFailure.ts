@@ -1,0 +1,20 @@
+import type { ErrorCode, FieldCodes, Reason } from "@trainer/shared/schemas";
+
+/** What can go wrong on the device's side of a call; the server's own codes are `ErrorCode`. */
+export const DEVICE_FAILURE_CODES = ["unreachable", "bad_reply", "storage_failed"] as const;
+export type FailureCode = ErrorCode | (typeof DEVICE_FAILURE_CODES)[number];
+
+export class RequestFailure extends Error {
+  constructor(
+    readonly code: FailureCode,
+    readonly fields: FieldCodes = {},
+    readonly reasons: Reason[] = []
+  ) {
+    super(code);
+  }
+}
+
+/** Around a call, only the device's storage throws anything else. */
+export function failureCodeOf(error: unknown): FailureCode {
+  return error instanceof RequestFailure ? error.code : "storage_failed";
+}

@@ -1,0 +1,41 @@
+import { readOnlyIds } from "@trainer/shared/rules";
+import type { RecordKind, RecordOf } from "@trainer/shared/schemas";
+import { useCallback, useEffect, useMemo } from "react";
+
+import { useWorkspace } from "@/providers/WorkspaceProvider";
+import type { ListState } from "@/storage/recordList";
+
+import { useAccount } from "../account/useAccount";
+import { useSignal } from "../useSignal";
+
+/** A kind's live records. A record keeps its identity until it is edited, so rows can be memoized. */
+export function useRecords<Kind extends RecordKind>(kind: Kind): ListState<Kind> & { retry: () => void } {
+  const list = useWorkspace().records.list(kind);
+  // A failure shows in the list's status.
+  const retry = useCallback(() => void list.load().catch(() => undefined), [list]);
+  useEffect(retry, [retry]);
+  return { ...useSignal(list.state), retry };
+}
+
+/** The records that a downgrade has left beyond the plan's limit. */
+export function useReadOnlyIds(kind: RecordKind): ReadonlySet<string> {
+  const { plan } = useAccount();
+  const { records } = useRecords(kind);
+  return useMemo(() => readOnlyIds(plan, kind, records), [plan, kind, records]);
+}
+
+interface OneRecord<Kind extends RecordKind> extends Pick<ListState<Kind>, "status"> {
+  record: RecordOf<Kind> | null;
+  isReadOnly: boolean;
+  retry: () => void;
+}
+
+export function useRecord<Kind extends RecordKind>(
+  kind: Kind,
+  id: string | null | undefined
+): OneRecord<Kind> {
+  const { byId, status, retry } = useRecords(kind);
+  const readOnly = useReadOnlyIds(kind);
+  const record = (id && byId.get(id)) || null;
+  return { record, status, retry, isReadOnly: record !== null && readOnly.has(record.id) };
+}

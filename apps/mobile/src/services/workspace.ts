@@ -1,0 +1,50 @@
+import { z } from "zod";
+
+import type { SendRequest } from "../api/sendRequest";
+import { RecordStore } from "../storage/recordStore";
+import type { StoredValues } from "../storage/storedValues";
+import type { UserStore } from "../storage/userStore";
+import { AccountState, type KnownAccount, knownAccountIn } from "./account/accountState";
+import { type RecordWriter, recordWriter } from "./recordWriter";
+import { syncRound } from "./sync/syncRound";
+import { SyncScheduler } from "./sync/syncScheduler";
+
+/** All that belongs to the signed-in user. Another user gets another one, so nothing carries over. */
+export interface Workspace {
+  userId: string;
+  request: SendRequest;
+  account: AccountState;
+  records: RecordStore;
+  writer: RecordWriter;
+  values: StoredValues;
+  sync: SyncScheduler;
+}
+
+interface WorkspaceParts {
+  known: KnownAccount;
+  store: UserStore;
+  values: StoredValues;
+  request: SendRequest;
+  deviceNow: () => number;
+  newId: () => string;
+}
+
+export function openWorkspace({
+  known,
+  store,
+  values,
+  request,
+  deviceNow,
+  newId
+}: WorkspaceParts): Workspace {
+  const account = new AccountState(known, knownAccountIn(values), deviceNow);
+  const cursor = values("pullCursor", z.int());
+  // Pulling from the beginning replaces a damaged copy with the server's.
+  const records = new RecordStore(store, () => void cursor.set(null).then(() => sync.soon()));
+  const sync: SyncScheduler = new SyncScheduler(() =>
+    // A plan runs out and the day turns even while the server is out of reach.
+    syncRound({ request, records, account, cursor }).finally(() => account.current())
+  );
+  const writer = recordWriter({ records, account, newId, onEdited: () => sync.soon() });
+  return { userId: known.account.id, request, account, records, writer, values, sync };
+}

@@ -1,0 +1,49 @@
+import {
+  REFUSAL_CODES,
+  type RecordEdit,
+  type RecordKind,
+  type RefusalCode,
+  recordEditSchema
+} from "@trainer/shared/schemas";
+import { z } from "zod";
+
+import { type KeyValueStore, parseStored } from "./keyValueStore";
+
+/** An edit that the server has not stored yet, with the reason if it has refused to. */
+export interface QueuedEdit {
+  edit: RecordEdit;
+  refusal: RefusalCode | null;
+}
+
+export const queuedEditSchema: z.ZodType<QueuedEdit> = z.object({
+  edit: recordEditSchema,
+  refusal: z.enum(REFUSAL_CODES).nullable()
+});
+
+export const QUEUED = "queued/";
+export const SYNCED = "synced/";
+
+export const pathOf = (kind: RecordKind, id: string): string => `${kind}/${id}`;
+export const pathOfEdit = ({ kind, record }: RecordEdit): string => pathOf(kind, record.id);
+
+/** Few enough that checking them fits between two frames on a phone. */
+const ENTRIES_PER_READ = 50;
+
+/** Reads every entry under a prefix, a few at a time. A damaged one is counted and left where it is. */
+export async function readEntries<Value>(
+  store: KeyValueStore,
+  prefix: string,
+  schema: z.ZodType<Value>
+): Promise<{ values: Value[]; damaged: number }> {
+  const keys = await store.keys(prefix);
+  const values: Value[] = [];
+  let damaged = 0;
+  for (let start = 0; start < keys.length; start += ENTRIES_PER_READ) {
+    for (const text of await store.read(keys.slice(start, start + ENTRIES_PER_READ))) {
+      const value = parseStored(text, schema);
+      if (value !== null) values.push(value);
+      else if (text !== null) damaged += 1;
+    }
+  }
+  return { values, damaged };
+}

@@ -1,0 +1,102 @@
+import { type PushAnswer, type RecordEdit, type RecordKind, recordEditSchema } from "@trainer/shared/schemas";
+
+import { takingTurns } from "../utilities/takingTurns";
+import { EditQueue } from "./editQueue";
+import { type KeyValueStore, parseStored } from "./keyValueStore";
+import { type QueuedEdit, SYNCED, pathOf, pathOfEdit, readEntries } from "./recordEntries";
+import { RecordList } from "./recordList";
+
+/** One user's records: the server's copy of each, overlaid by the edits that wait to be pushed. */
+export class RecordStore {
+  readonly queue: EditQueue;
+  private readonly lists = new Map<RecordKind, RecordList<RecordKind>>();
+  private readonly inTurn = takingTurns();
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly onDamagedCopy: () => void
+  ) {
+    this.queue = new EditQueue(store);
+  }
+
+  list<Kind extends RecordKind>(kind: Kind): RecordList<Kind> {
+    if (!this.lists.has(kind)) this.lists.set(kind, new RecordList(() => this.readAll(kind)));
+    return this.lists.get(kind) as RecordList<Kind>;
+  }
+
+  /** Queues the edit that `decide` makes of a record's latest version. Nothing else changes meanwhile. */
+  edit(
+    kind: RecordKind,
+    id: string,
+    decide: (latest: RecordEdit["record"] | undefined) => RecordEdit | null
+  ): Promise<void> {
+    return this.change(async () => {
+      const path = pathOf(kind, id);
+      const latest = this.queue.find(path)?.edit ?? (await this.readSynced(path));
+      const edit = decide(latest?.record);
+      if (!edit) return;
+      await this.queue.put([{ edit, refusal: null }]);
+      this.show([edit]);
+    });
+  }
+
+  keepPulled(edits: RecordEdit[]): Promise<void> {
+    return this.change(async () => {
+      await this.writeSynced(edits);
+      this.show(edits);
+    });
+  }
+
+  /** Only the very edit that was answered leaves the queue, and only after the server's copy is kept. */
+  keepAnswers(sent: RecordEdit[], answers: PushAnswer[]): Promise<void> {
+    return this.change(async () => {
+      const copies: RecordEdit[] = [];
+      const settled: RecordEdit[] = [];
+      const refused: QueuedEdit[] = [];
+      answers.forEach((answer, index) => {
+        const edit = sent[index];
+        const queued = this.queue.find(pathOfEdit(edit));
+        const isLatest = queued?.edit.record.editId === edit.record.editId;
+        if (answer.status === "refused") {
+          if (isLatest && queued.refusal !== answer.code) refused.push({ edit, refusal: answer.code });
+          return;
+        }
+        copies.push(answer.status === "superseded" ? answer.current : restamped(edit, answer.updatedAt));
+        if (isLatest) settled.push(edit);
+      });
+      await this.writeSynced(copies);
+      await this.queue.drop(settled);
+      this.show(copies);
+      await this.queue.put(refused);
+    });
+  }
+
+  private change(task: () => Promise<void>): Promise<void> {
+    return this.inTurn(() => this.queue.load().then(task));
+  }
+
+  private show(edits: RecordEdit[]): void {
+    const latest = edits.map((edit) => this.queue.find(pathOfEdit(edit))?.edit ?? edit);
+    this.lists.forEach((list, kind) => list.apply(latest.filter((edit) => edit.kind === kind)));
+  }
+
+  private async readAll(kind: RecordKind): Promise<RecordEdit[]> {
+    await this.queue.load();
+    const { values, damaged } = await readEntries(this.store, SYNCED + pathOf(kind, ""), recordEditSchema);
+    if (damaged > 0) this.onDamagedCopy();
+    const queued = this.queue.all().map(({ edit }) => edit);
+    return values.concat(queued.filter((edit) => edit.kind === kind));
+  }
+
+  private async readSynced(path: string): Promise<RecordEdit | null> {
+    const [text] = await this.store.read([SYNCED + path]);
+    return parseStored(text, recordEditSchema);
+  }
+
+  private writeSynced(edits: RecordEdit[]): Promise<void> {
+    return this.store.write(edits.map((edit) => [SYNCED + pathOfEdit(edit), JSON.stringify(edit)]));
+  }
+}
+
+const restamped = (edit: RecordEdit, updatedAt: string): RecordEdit =>
+  ({ kind: edit.kind, record: { ...edit.record, updatedAt } }) as RecordEdit;
