@@ -1,6 +1,7 @@
 // Reads one JSON question a line, such as {"kind": "icm", …}, and writes the engine's reply to each as a line.
 import { createInterface } from "node:readline";
 
+import { answerAmount } from "./amount";
 import { answerEquity } from "./equity";
 import { answerHand } from "./hand";
 import { answerIcm } from "./icm";
@@ -8,6 +9,7 @@ import { answerPushFold } from "./pushFold";
 import { answerRisk } from "./risk";
 
 const ANSWERERS: Record<string, (question: never) => object> = {
+  amount: answerAmount,
   equity: answerEquity,
   hand: answerHand,
   icm: answerIcm,

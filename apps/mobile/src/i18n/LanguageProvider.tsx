@@ -4,8 +4,10 @@ import { I18nextProvider } from "react-i18next";
 import { Platform } from "react-native";
 
 import { createTranslator } from "./createTranslator";
+import { createFormats, type Formats } from "./formats/createFormats";
 import { readLanguageChoice, storeLanguageChoice } from "./languageChoice";
 import { languageForDevice, localeFor, type Language } from "./languages";
+import { createPokerWords, type PokerWords } from "./poker/createPokerWords";
 import { loadTypeface, typefaceOf, type Typeface } from "./typefaces";
 
 interface LanguageState {
@@ -15,6 +17,8 @@ interface LanguageState {
   /** What was chosen on this device; null while the app follows the device's list. */
   choice: Language | null;
   setLanguage: (language: Language) => void;
+  formats: Formats;
+  pokerWords: PokerWords;
 }
 
 const LanguageContext = createContext<LanguageState | null>(null);
@@ -42,7 +46,14 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
         document.documentElement.lang = language;
         document.title = translator.t("language:appName");
       }
-      setShown({ language, locale, choice });
+      const formats = createFormats(translator, language, locale);
+      setShown({
+        language,
+        locale,
+        choice,
+        formats,
+        pokerWords: createPokerWords(translator, locale, formats)
+      });
     });
     return () => {
       superseded = true;
@@ -72,4 +83,12 @@ export function useLanguage(): LanguageState {
 
 export function useTypeface(): Typeface {
   return typefaceOf(useLanguage().language);
+}
+
+export function useFormat(): Formats {
+  return useLanguage().formats;
+}
+
+export function usePokerWords(): PokerWords {
+  return useLanguage().pokerWords;
 }

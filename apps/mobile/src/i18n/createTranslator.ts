@@ -10,7 +10,7 @@ const regionalNumbers: FormatterModule = {
   add() {},
   addCached() {},
   format: (value, _format, locale = "en") =>
-    typeof value === "number" ? decimalFormat(locale, 2).format(value) : value
+    typeof value === "number" ? decimalFormat(locale)(2).format(value) : value
 };
 
 /** `locale` is a tag from localeFor: i18next finds the catalog by dropping its region. */

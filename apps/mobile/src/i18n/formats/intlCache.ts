@@ -1,13 +1,13 @@
-// Making an Intl object costs about a hundred times more than using one.
-const numberFormats = new Map<string, Intl.NumberFormat>();
-
-/** Grouped digits with at most `decimals` after the mark. */
-export function decimalFormat(locale: string, decimals: number): Intl.NumberFormat {
-  const key = `${locale} ${decimals}`;
-  let format = numberFormats.get(key);
-  if (!format) {
-    format = new Intl.NumberFormat(locale, { maximumFractionDigits: decimals });
-    numberFormats.set(key, format);
-  }
-  return format;
+/** Makes each thing once. Making an Intl object costs far more than using one. */
+export function cacheBy<Key, Made>(make: (key: Key) => Made): (key: Key) => Made {
+  const made = new Map<Key, Made>();
+  return (key) => {
+    if (!made.has(key)) made.set(key, make(key));
+    return made.get(key) as Made;
+  };
 }
+
+/** By locale, then by the most digits to show after the decimal mark. */
+export const decimalFormat = cacheBy((locale: string) =>
+  cacheBy((decimals: number) => new Intl.NumberFormat(locale, { maximumFractionDigits: decimals }))
+);
