@@ -9,7 +9,7 @@ import { RecordList } from "./recordList";
 /** One user's records: the server's copy of each, overlaid by the edits that wait to be pushed. */
 export class RecordStore {
   readonly queue: EditQueue;
-  private readonly lists = new Map<RecordKind, RecordList<RecordKind>>();
+  private readonly lists = new Map<RecordKind, Pick<RecordList<RecordKind>, "apply">>();
   private readonly inTurn = takingTurns();
 
   constructor(
