@@ -9,7 +9,7 @@ const GRID_SETTINGS = {
 const ORIGIN = 0.5;
 
 export interface TimeGrid {
-  /** A term this small, relative to the sum so far, ends the integral. */
+  /** The integral ends once what it could still add is this small a share of the sum. */
   tolerance: number;
   pointAt: (index: number) => { time: number; weight: number };
 }

@@ -100,3 +100,16 @@ test("of players who bust together the bigger starter finishes higher, and equal
   assertNear(equitiesOf([0, 90, 0, 0], [10, 50, 20, 10]), [10, 50, 30, 10]);
   assertNear(equitiesOf([0, 90, 0]), [25, 50, 25]);
 });
+
+test("two crumbs in the money still race each other long after the rest have placed", () => {
+  const others = new Array(10).fill(1e12);
+  const wanted = byRecursion([3, 1, ...others], ladder(12)).slice(0, 2);
+  assertNear(tableEquities(others, ladder(12))([3, 1]), wanted);
+  assertNear(tableEquities(others, ladder(12), "coarse")([3, 1]), wanted, 1e-3);
+});
+
+test("payouts that were typed out of order are paid as typed", () => {
+  const stacks = Array.from({ length: 12 }, (_, player) => 100 + 70 * player);
+  const payouts = [0, 0, 0, 40, 0, 90, 0, 0, 0, 0, 10, 30];
+  assertNear(prizeEquities(stacks, payouts), byRecursion(stacks, payouts));
+});
