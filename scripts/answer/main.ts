@@ -7,6 +7,7 @@ import { answerHand } from "./hand";
 import { answerIcm } from "./icm";
 import { answerPushFold } from "./pushFold";
 import { answerRisk } from "./risk";
+import { answerStage } from "./stage";
 
 const ANSWERERS: Record<string, (question: never) => object> = {
   amount: answerAmount,
@@ -14,7 +15,8 @@ const ANSWERERS: Record<string, (question: never) => object> = {
   hand: answerHand,
   icm: answerIcm,
   pushfold: answerPushFold,
-  risk: answerRisk
+  risk: answerRisk,
+  stage: answerStage
 };
 
 function replyTo(line: string): object {
