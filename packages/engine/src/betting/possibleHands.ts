@@ -1,5 +1,6 @@
 import {
   cardOf,
+  DECK_SIZE,
   deckWithout,
   findImpossibleCard,
   hasKnownSuit,
@@ -57,26 +58,47 @@ function pairsOf(cards: Card[]): Card[][] {
   return cards.flatMap((first, index) => cards.slice(0, index).map((second) => [first, second]));
 }
 
-/** What the `live` seats could have made on a complete board. Cards that one deck cannot hold tell us nothing. */
+function readBoard(board: Card[], holdingsBySeat: (Card[][] | null)[]): BoardReading {
+  const strengthOf = boardEvaluator(board);
+  const isOnBoard = new Uint8Array(DECK_SIZE);
+  for (const card of board) isOnBoard[card] = 1;
+
+  const strengthsOf = (holdings: Card[][]): number[] => {
+    const strengths: number[] = [];
+    for (let index = 0; index < holdings.length; index++) {
+      const first = holdings[index][0];
+      const second = holdings[index][1];
+      if (isOnBoard[first] || isOnBoard[second]) continue;
+      const strength = strengthOf(first, second);
+      if (!strengths.includes(strength)) strengths.push(strength);
+    }
+    return strengths.sort((low, high) => low - high);
+  };
+  return {
+    boardStrength: evaluateCards(board),
+    bySeat: holdingsBySeat.map((holdings) => holdings && strengthsOf(holdings))
+  };
+}
+
+/**
+ * What the `live` seats could have made, on each board that plays differently from the rest. The board must
+ * be complete. Cards that one deck cannot hold tell us nothing.
+ */
 export function readBoards(log: HandLog, live: number[]): BoardReading[] {
   const hands = handsBySeat(log);
   const seen = namedCards(log);
-  const board = log.board.slice(0, BOARD_SIZES.river);
   if (findImpossibleCard(seen) !== null) return [{ boardStrength: 0, bySeat: hands.map(() => null) }];
-  const known = seen.filter(hasKnownSuit).map(parseCard);
-  const boards = new Map(completions(board, known).map((cards) => [flushPatternOf(cards), cards]));
-  // On a doubtful board an unseen hand could be anything; trying them all on every board would be slow.
-  const triesUnseen = boards.size === 1 && live.some((seat) => hands[seat] === null);
 
-  return [...boards.values()].map((cards) => {
-    const taken = [...known, ...cards];
-    const strengthOf = boardEvaluator(cards);
-    const strengthsOf = (holdings: Card[][]): number[] =>
-      [...new Set(holdings.map((hole) => strengthOf(hole[0], hole[1])))].sort((low, high) => low - high);
-    const unseen = triesUnseen ? strengthsOf(pairsOf(deckWithout(taken))) : null;
-    return {
-      boardStrength: evaluateCards(cards),
-      bySeat: hands.map((hand, seat) => (hand && live.includes(seat) ? strengthsOf(completions(hand, taken)) : unseen))
-    };
-  });
+  const known = seen.filter(hasKnownSuit).map(parseCard);
+  const allBoards = completions(log.board.slice(0, BOARD_SIZES.river), known);
+  const boards = [...new Map(allBoards.map((board) => [flushPatternOf(board), board])).values()];
+  // On a doubtful board an unseen hand could be anything; trying them all on every board would be slow.
+  const triesUnseen = boards.length === 1 && live.some((seat) => hands[seat] === null);
+  const unseen = triesUnseen ? pairsOf(deckWithout(known)) : null;
+  const holdings = hands.map((hand, seat) =>
+    live.includes(seat) ? (hand ? completions(hand, known) : unseen) : null
+  );
+
+  const readings = boards.map((board) => readBoard(board, holdings));
+  return [...new Map(readings.map((reading) => [JSON.stringify(reading), reading])).values()];
 }

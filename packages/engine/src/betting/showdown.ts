@@ -9,24 +9,42 @@ export interface Showdown {
   madeBy(seat: number): MadeHand | null;
 }
 
-const groupsOf = (seats: number[]): number[][] =>
-  seats.reduce<number[][]>(
-    (groups, seat) => [...groups, [seat], ...groups.map((group) => [...group, seat])],
-    []
-  );
-
 const FLUSHES: HandCategory[] = ["flush", "straightFlush", "royalFlush"];
 
 /** Whether the winners could share one strength that beats the least that each loser could have. */
-function couldWinTogether({ boardStrength, bySeat }: BoardReading, winners: number[], losers: number[]): boolean {
+function couldWinTogether(
+  { boardStrength, bySeat }: BoardReading,
+  winners: number[],
+  losers: number[]
+): boolean {
   const toBeat = Math.max(...losers.map((seat) => bySeat[seat]?.[0] ?? -Infinity));
   const [first, ...rest] = winners.map((seat) => bySeat[seat]).filter((strengths) => strengths !== null);
   if (first === undefined) return true;
   // Two players cannot hold the same card, so they share a flush only by playing the board.
-  const isSharable = (strength: number): boolean => strength === boardStrength || !FLUSHES.includes(categoryOf(strength));
+  const isSharable = (strength: number): boolean =>
+    strength === boardStrength || !FLUSHES.includes(categoryOf(strength));
   return first.some(
     (strength) =>
-      strength > toBeat && rest.every((other) => other.includes(strength)) && (winners.length === 1 || isSharable(strength))
+      strength > toBeat &&
+      rest.every((other) => other.includes(strength)) &&
+      (winners.length === 1 || isSharable(strength))
+  );
+}
+
+function outcomesAmong(boards: BoardReading[], seats: number[]): number[][] {
+  const isPossible = (winners: number[], losers: number[]): boolean =>
+    boards.some((board) => couldWinTogether(board, winners, losers));
+  // Only a group that can tie is grown further, which leaves few of the 511 groups of nine seats.
+  const groups: number[][] = [];
+  for (const seat of seats) {
+    const grown = groups.map((group) => [...group, seat]).filter((group) => isPossible(group, []));
+    groups.push([seat], ...grown);
+  }
+  return groups.filter((group) =>
+    isPossible(
+      group,
+      seats.filter((seat) => !group.includes(seat))
+    )
   );
 }
 
@@ -36,11 +54,7 @@ const nameOf = ({ category, ranks }: MadeHand): string => `${category} ${ranks}`
 export function readShowdown(log: HandLog, live: number[]): Showdown {
   const boards = readBoards(log, live);
   return {
-    outcomesAmong: (seats) =>
-      groupsOf(seats).filter((winners) => {
-        const losers = seats.filter((seat) => !winners.includes(seat));
-        return boards.some((board) => couldWinTogether(board, winners, losers));
-      }),
+    outcomesAmong: (seats) => outcomesAmong(boards, seats),
     madeBy: (seat) => {
       const strengths = new Set(boards.flatMap(({ bySeat }) => bySeat[seat] ?? []));
       const [made, ...others] = [...strengths].map(describeStrength);
