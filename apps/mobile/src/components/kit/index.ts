@@ -4,6 +4,7 @@ export { Button } from "./Button";
 export { Chip } from "./Chip";
 export { Choices, type Choice } from "./Choices";
 export { ConfirmSheet } from "./ConfirmSheet";
+export { DateField } from "./DateField";
 export { EmptyState } from "./EmptyState";
 export { FieldFrame, type FieldWords } from "./FieldFrame";
 export { Column, Row } from "./Flex";
