@@ -1,4 +1,4 @@
-import { startBetting, type AnteType, type BettingState } from "../betting";
+import { startBetting, type AnteType, type BettingState } from "../../betting";
 
 export interface PushFoldSpot {
   /** In preflop order, before posting: the last is the big blind. */

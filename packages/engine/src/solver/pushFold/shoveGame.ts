@@ -1,4 +1,4 @@
-import type { BettingState } from "../betting";
+import type { BettingState } from "../../betting";
 import type { PairValues } from "./pairValues";
 import { RIVAL_COMBOS, type RangeTally } from "./rangeTally";
 import { potWithin, stakesAgainst, type PushFoldSpot } from "./spot";

@@ -1,5 +1,5 @@
-import { CLASS_COUNT, type ClassWeights } from "../cards";
-import { tableEquities, type TableEquities } from "../icm";
+import { CLASS_COUNT, type ClassWeights } from "../../cards";
+import { tableEquities, type TableEquities } from "../../icm";
 import { refine, solveRoughly, type RoughSolution, type Solution } from "./equilibrium";
 import { overcallRange } from "./overcalls";
 import { preparePairValues, prizesAtStake } from "./pairValues";

@@ -1,5 +1,5 @@
-import { CLASS_COUNT } from "../cards";
-import { CLASSES_BY_SHOVE_VALUE } from "./classOrders";
+import { CLASS_COUNT } from "../../cards";
+import { CLASSES_BY_SHOVE_VALUE } from "../classOrders";
 import { classesBeating, copyTally, setWeight, type RangeTally } from "./rangeTally";
 import { equityToCall, valueAfterShove, type ShoveGame } from "./shoveGame";
 import { standardAnswer, standardShove } from "./standardRanges";

@@ -1,19 +1,10 @@
-import { potsOf, settle, type BettingState, type Pot } from "../betting";
-import { CLASS_COUNT } from "../cards";
+import { potsOf, settle, type BettingState, type Pot } from "../../betting";
+import { CLASS_COUNT } from "../../cards";
+import { withStakesIn } from "../showdowns";
 import type { RangeTally } from "./rangeTally";
 
 /** A seat's value, or else the seats that contest the next pot and what follows from each one's winning it. */
 type Showdown = number | { contenders: number[]; next: Showdown[] };
-
-/** The table once these seats have put in their stakes and all others have folded. */
-function withStakesIn(posted: BettingState, stakes: number[], seats: number[]): BettingState {
-  const folded = stakes.map((_, seat) => !seats.includes(seat));
-  const contributions = posted.contributions.map((chips, seat) => (folded[seat] ? chips : stakes[seat]));
-  const stacks = posted.stacks.map(
-    (behind, seat) => behind + posted.contributions[seat] - contributions[seat]
-  );
-  return { ...posted, folded, contributions, stacks };
-}
 
 function showdownOf(state: BettingState, valueOf: (finalStacks: number[]) => number): Showdown {
   function after(winners: number[], pots: Pot[]): Showdown {

@@ -1,5 +1,5 @@
-import { CLASS_COUNT, comboCount } from "../cards";
-import { CLASSES_BY_SHOVE_VALUE, CLASSES_BY_STRENGTH } from "./classOrders";
+import { CLASS_COUNT, comboCount } from "../../cards";
+import { CLASSES_BY_SHOVE_VALUE, CLASSES_BY_STRENGTH } from "../classOrders";
 import { prefixTallies, type RangeTally } from "./rangeTally";
 
 const EQUITY_STEPS = 400;

@@ -1,5 +1,5 @@
-import { CLASS_COUNT, COMBO_COUNT, comboCount, type ClassWeights } from "../cards";
-import { matchupTable } from "./preflopEquity";
+import { CLASS_COUNT, COMBO_COUNT, comboCount, type ClassWeights } from "../../cards";
+import { matchupTable } from "../preflopEquity";
 
 /** The hands that a rival can hold once two cards are gone. */
 export const RIVAL_COMBOS = 1225;

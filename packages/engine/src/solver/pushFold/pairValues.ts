@@ -1,4 +1,4 @@
-import { groupRestOfField, prizesAt, timeGrid } from "../icm";
+import { groupRestOfField, prizesAt, timeGrid } from "../../icm";
 import type { PushFoldSpot } from "./spot";
 
 // A spot has some eighty outcomes, too many to run ICM afresh for each. But in each only two stacks change, and

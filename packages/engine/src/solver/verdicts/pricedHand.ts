@@ -1,0 +1,24 @@
+import type { HandLog } from "../../betting";
+import { fieldOf, tableEquities } from "../../icm";
+
+/** A tournament hand and what its outcomes are worth to the hero. */
+export interface PricedHand {
+  /** Unknown stacks are replaced by their estimates. */
+  log: HandLog;
+  startStacks: number[];
+  /** The hero's prize equity, in payout units. */
+  prizeOf: (finalStacks: number[]) => number;
+}
+
+/** Null where the hand says too little about its tournament. */
+export function priceHand(log: HandLog): PricedHand | null {
+  const field = fieldOf(log);
+  if (field === null) return null;
+  const startStacks = field.tableStacks.map(Math.ceil);
+  const equitiesOf = tableEquities(field.otherStacks, field.payouts);
+  return {
+    log: { ...log, stacks: startStacks.map((chips, seat) => ({ seat, chips })) },
+    startStacks,
+    prizeOf: (finalStacks) => equitiesOf(finalStacks, startStacks)[log.heroSeat]
+  };
+}
