@@ -28,7 +28,7 @@ const CUTS = [
   ["Latin-Bold", `${INTER}/700Bold/Inter_700Bold.ttf`, latin],
   ["Chinese-Regular", `${NOTO}/400Regular/NotoSansSC_400Regular.ttf`, chinese],
   ["Chinese-Bold", `${NOTO}/700Bold/NotoSansSC_700Bold.ttf`, chinese],
-  ["LanguageNames", `${NOTO}/500Medium/NotoSansSC_500Medium.ttf`, Object.values(LANGUAGE_NAMES).join("")]
+  ["LanguageNames", `${NOTO}/700Bold/NotoSansSC_700Bold.ttf`, Object.values(LANGUAGE_NAMES).join("")]
 ];
 
 for (const [name, source, characters] of CUTS) {

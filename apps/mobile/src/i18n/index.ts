@@ -1,8 +1,10 @@
-export { AMOUNT_TEXT_LIMIT, readAmount, type AmountKind } from "./amounts/readAmount";
+export { readAmount, type AmountReading } from "./amounts/readAmount";
+export type { AmountRefusal } from "./amounts/refusals";
 export type { Formats } from "./formats/createFormats";
 export { LanguageProvider, useFormat, useLanguage, usePokerWords, useTypeface } from "./LanguageProvider";
 export { LANGUAGE_NAMES, LANGUAGES, type Language } from "./languages";
 export type { PokerWords } from "./poker/createPokerWords";
+export { GLOSSARY_TOPICS, type GlossaryEntry, type GlossaryTerm, type GlossaryTopic } from "./poker/glossary";
 export { foldForSearch } from "./typedText";
 export { LANGUAGE_NAME_FAMILY } from "./typefaces";
 export { useErrorText, type WordedError } from "./useErrorText";

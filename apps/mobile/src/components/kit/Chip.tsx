@@ -9,12 +9,14 @@ import { Tappable, type TappableProps } from "./Tappable";
 
 interface ChipProps extends TappableProps {
   label: string;
+  /** For a label in a script that the language's own font lacks. */
+  fontFamily?: string;
   icon?: IconName;
   /** Given, the chip is a switch; left out, it is a small button. */
   selected?: boolean;
 }
 
-export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
+export function Chip({ label, fontFamily, icon, selected, style, ...rest }: ChipProps) {
   const surfaces = useSurfaces();
   const tone = selected ? "accentText" : "text";
   return (
@@ -26,7 +28,7 @@ export function Chip({ label, icon, selected, style, ...rest }: ChipProps) {
     >
       <Row gap="xs" justify="center">
         {icon && <Icon name={icon} tone={tone} size={16} />}
-        <AppText variant="small" bold centered tone={tone}>
+        <AppText variant="small" bold centered tone={tone} style={fontFamily ? { fontFamily } : undefined}>
           {label}
         </AppText>
       </Row>

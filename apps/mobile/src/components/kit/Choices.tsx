@@ -4,6 +4,7 @@ import { Row } from "./Flex";
 export interface Choice<Value> {
   value: Value;
   label: string;
+  fontFamily?: string;
 }
 
 export interface ChoicesProps<Value> {
@@ -23,6 +24,7 @@ export function Choices<Value>({ label, options, value, onChange }: ChoicesProps
           key={String(option.value)}
           role="radio"
           label={option.label}
+          fontFamily={option.fontFamily}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
           style={{ flexGrow: 1 }}

@@ -18,7 +18,7 @@ export interface AmountContext {
 
 export type AmountReading = { ok: true; value: number } | { ok: false; code: AmountRefusal };
 
-export const AMOUNT_TEXT_LIMIT = 40;
+const AMOUNT_TEXT_LIMIT = 40;
 
 const KINDS: Record<AmountKind, { loneMark: LoneMarkRule; decimals: number; most: number }> = {
   chips: { loneMark: "grouping", decimals: 0, most: LIMITS.chips },

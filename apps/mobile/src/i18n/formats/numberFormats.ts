@@ -17,12 +17,15 @@ export interface NumberFormats {
   /** `amount` is in whole units, as a number or a record's decimal string. */
   money(amount: number | string, currency: string): string;
   signedMoney(amount: number | string, currency: string): string;
+  /** Two decimals and no currency sign, as in a field. */
+  bareMoney(amount: number): string;
   /** A cash hand's amount, which is stored in hundredths. */
   cents(cents: number, currency: string): string;
 }
 
 const COMPACT_FROM = 10_000;
 const COMPACT_DIGITS = 3;
+const TWO_DECIMALS = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
 const NONZERO_DIGIT = /[1-9]/;
 
 /** Hermes on iOS ignores signDisplay. A value that rounds to zero takes no sign. */
@@ -38,14 +41,9 @@ export function createNumberFormats(language: Language, locale: string): NumberF
     (decimals: number) => new Intl.NumberFormat(locale, { style: "percent", maximumFractionDigits: decimals })
   );
   const money = cacheBy(
-    (currency: string) =>
-      new Intl.NumberFormat(locale, {
-        style: "currency",
-        currency,
-        minimumFractionDigits: 2,
-        maximumFractionDigits: 2
-      })
+    (currency: string) => new Intl.NumberFormat(locale, { style: "currency", currency, ...TWO_DECIMALS })
   );
+  const twoDecimals = new Intl.NumberFormat(locale, TWO_DECIMALS);
   const inBigBlinds = (text: string): string => `${text}${NO_BREAK_SPACE}BB`;
 
   function compactChips(chips: number): string {
@@ -68,6 +66,7 @@ export function createNumberFormats(language: Language, locale: string): NumberF
     signedPercent: (fraction, decimals = 0) => withSign(fraction, percent(decimals), "+"),
     money: (amount, currency) => withSign(Number(amount), money(currency)),
     signedMoney: (amount, currency) => withSign(Number(amount), money(currency), "+"),
+    bareMoney: (amount) => withSign(amount, twoDecimals),
     cents: (cents, currency) => withSign(cents / 100, money(currency))
   };
 }

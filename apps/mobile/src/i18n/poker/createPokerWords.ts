@@ -7,6 +7,7 @@ import type { i18n } from "i18next";
 import type { Formats } from "../formats/createFormats";
 import { cacheBy } from "../formats/intlCache";
 import { nameCard, nameMadeHand } from "./cardWords";
+import { explainTerm, type GlossaryEntry, type GlossaryTerm } from "./glossary";
 import { abbreviatePosition, narrateFrame, type NarrationOptions } from "./narration";
 
 type ActionWord = ActionType | "shove" | "open" | "limp" | "threeBet";
@@ -29,6 +30,7 @@ export interface PokerWords {
   opponentName(playerId: number): string;
   /** A common leak's code is translated; a leak that the user typed stays as typed. */
   leak(leak: string): string;
+  explain(term: GlossaryTerm): GlossaryEntry;
 }
 
 export function createPokerWords(translator: i18n, locale: string, formats: Formats): PokerWords {
@@ -52,6 +54,7 @@ export function createPokerWords(translator: i18n, locale: string, formats: Form
         ? bareAction(action)
         : t(`sizedAction.${action}`, { amount }),
     opponentName: (playerId) => opponentNames[playerId % opponentNames.length],
+    explain: (term) => explainTerm(translator.getFixedT(locale, ["glossary", "poker"]), term),
     leak: (leak) => {
       const common = COMMON_LEAKS.find((code) => code === leak);
       return common ? t(`leak.${common}`) : leak;
