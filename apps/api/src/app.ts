@@ -39,7 +39,7 @@ const BODY_LIMIT_BYTES = 64_000;
 /** `beforeRoutes` is for whatever must see every route as it is added, such as the OpenAPI description. */
 export function buildApi(
   context: ServerContext,
-  beforeRoutes?: (app: FastifyInstance) => void
+  beforeRoutes?: (app: FastifyInstance, context: ServerContext) => void
 ): FastifyInstance {
   const { config, database, signer, clock } = context;
   const app = Fastify({
@@ -53,7 +53,7 @@ export function buildApi(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendFailure);
-  beforeRoutes?.(app);
+  beforeRoutes?.(app, context);
 
   const accounts = accountsUseCases(accountsRepository(database), clock, config.localBilling);
   void app.register(async (site) => {

@@ -9,6 +9,11 @@ const listSchema = z
   .default("")
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const proxySchema = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])],
+  "must list addresses, ranges, loopback or uniquelocal"
+);
+
 const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
@@ -20,7 +25,7 @@ const environmentSchema = z.object({
   SIGNING_KEY: z.string().min(32, "must be at least 32 characters").optional(),
   BILLING: z.enum(["local", "off"]).optional(),
   WEB_DIR: z.string().optional(),
-  TRUST_PROXY: listSchema,
+  TRUST_PROXY: listSchema.pipe(z.array(proxySchema)),
   CORS_ORIGINS: listSchema,
   SIGN_IN_REDIRECTS: listSchema.pipe(z.array(z.url())),
   EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),

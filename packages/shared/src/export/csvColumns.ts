@@ -7,11 +7,11 @@ export type CsvKind = "hand" | "session";
 type Cell = string | number | null;
 type Hand = RecordOf<"hand">;
 
-/** A leading apostrophe stops a spreadsheet from running the user's text. Amounts skip this: -12.50 is a number. */
-function userText(text: string): string {
-  const printable = text.replaceAll("\0", "");
-  return /^\s*[=+\-@＝＋－＠]|^[\t\r]/.test(printable) ? `'${printable}` : printable;
-}
+// Where the list separator is a semicolon, as in Spain, a cell can also start after one of those or a line break.
+const FORMULA_START = /(^|[;\t\r\n])(?=[^\S\t\r\n]*"*[=+\-@＝＋－＠])/g;
+
+/** An apostrophe stops a spreadsheet from running the user's text. Amounts skip this: -12.50 is a number. */
+const userText = (text: string): string => text.replace(/\0/g, "").replace(FORMULA_START, "$1'");
 
 const amount = (hand: Hand, chips: number): Cell => (hand.currency ? moneyOfMinorUnits(chips) : chips);
 const position = (hand: Hand, seat: number): string => positionOfSeat(seat, hand.button, hand.stacks.length);

@@ -4,8 +4,8 @@ import { z } from "zod";
 
 const compiledEditSchema = z.compile(recordEditSchema);
 
-/** Far above the largest valid record. Listing every fault of a bigger one would hold the server up. */
-const VALUES_PER_RECORD = 12_000;
+/** Above the largest valid record. Listing every fault of a bigger one would hold the server up. */
+const VALUES_PER_RECORD = 25_000;
 
 function isOversized(root: unknown): boolean {
   const values = [root];
