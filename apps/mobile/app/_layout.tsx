@@ -2,15 +2,18 @@ import { Stack, type ErrorBoundaryProps } from "expo-router";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { LanguageProvider } from "@/i18n";
+import { SignInProvider } from "@/providers/SignInProvider";
 import { CrashView } from "@/screens/shell/CrashView";
 import { AppearanceProvider } from "@/theme";
 
-export default function RootLayout() {
+export default function AppShell() {
   return (
     <GestureHandlerRootView>
       <LanguageProvider>
         <AppearanceProvider>
-          <Stack screenOptions={{ headerShown: false }} />
+          <SignInProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+          </SignInProvider>
         </AppearanceProvider>
       </LanguageProvider>
     </GestureHandlerRootView>

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type ReactNode, createContext, useContext, useState } from "react";
 
+import { useAccountLanguage } from "@/hooks/account/useAccountLanguage";
 import { useSyncTriggers } from "@/hooks/sync/useSyncTriggers";
 import type { Workspace } from "@/services/workspace";
 
@@ -16,6 +17,7 @@ export function WorkspaceProvider({ workspace, children }: { workspace: Workspac
       new QueryClient({ defaultOptions: { queries: { ...CALL_AT_ONCE, retry: 1 }, mutations: CALL_AT_ONCE } })
   );
   useSyncTriggers(workspace);
+  useAccountLanguage(workspace);
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queries}>{children}</QueryClientProvider>

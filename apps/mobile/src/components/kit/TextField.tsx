@@ -1,7 +1,7 @@
-import { useState, type Ref } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { useState, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
 
-import { space, useAppearance, usePalette, useTextStyle } from "@/theme";
+import { controlHeight, space, useAppearance, usePalette, useTextStyle } from "@/theme";
 
 import { FieldFrame, type FieldWords } from "./FieldFrame";
 import { useSurfaces } from "./surfaces";
@@ -10,6 +10,8 @@ export interface TextFieldProps extends FieldWords, TextInputProps {
   ref?: Ref<TextInput>;
   /** For a search box, whose placeholder says what it is. The label is still spoken. */
   hideLabel?: boolean;
+  /** An icon button inside the field, at its end. */
+  trailing?: ReactNode;
 }
 
 export function TextField({
@@ -17,6 +19,7 @@ export function TextField({
   hint,
   error,
   hideLabel,
+  trailing,
   style,
   onFocus,
   onBlur,
@@ -46,6 +49,7 @@ export function TextField({
         // Mobile Safari zooms in on a field whose text is under 16.
         { color, fontFamily, fontSize: 16, outlineWidth: 0, outlineStyle: "solid" },
         rest.multiline && { minHeight: 96, paddingVertical: space.md, textAlignVertical: "top" },
+        trailing !== undefined && { paddingRight: controlHeight.least },
         focused && { borderColor: palette.accentText },
         error !== undefined && surfaces.invalid,
         style
@@ -55,7 +59,10 @@ export function TextField({
   if (hideLabel) return input;
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      {input}
+      <View style={{ justifyContent: "center" }}>
+        {input}
+        {trailing && <View style={{ position: "absolute", right: 0 }}>{trailing}</View>}
+      </View>
     </FieldFrame>
   );
 }

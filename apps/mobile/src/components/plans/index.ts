@@ -1,0 +1,5 @@
+export { LockedControl } from "./LockedControl";
+export { ReadOnlyNotice } from "./ReadOnlyNotice";
+export { SeePlansButton } from "./SeePlansButton";
+export { UpgradePanel } from "./UpgradePanel";
+export { UpgradeSheet, type UpgradeReason } from "./UpgradeSheet";

@@ -1,0 +1,2 @@
+export { RecordsPending } from "./RecordsPending";
+export { SaveProblemSheet } from "./SaveProblemSheet";
