@@ -1,0 +1,46 @@
+export const topSheet = (): Element | undefined => [...document.querySelectorAll("[aria-modal=true]")].at(-1);
+
+/** The router keeps visited screens mounted under the current one, and hides them only from screen readers. */
+function isOnCoveredScreen(element: Element): boolean {
+  const hidden = element.closest("[aria-hidden=true]");
+  if (!hidden) return false;
+  const { width, height } = hidden.getBoundingClientRect();
+  return (width >= innerWidth && height > innerHeight * 0.75) || isOnCoveredScreen(hidden.parentElement!);
+}
+
+/** What the user faces: the top sheet if one is open, else the screen. */
+export function shownElements(): HTMLElement[] {
+  return [...(topSheet() ?? document.body).querySelectorAll<HTMLElement>("*")].filter(
+    (element) =>
+      element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+      !isOnCoveredScreen(element)
+  );
+}
+
+export const textNodesOf = (element: Element): Text[] =>
+  [...element.childNodes].filter((node): node is Text => node instanceof Text && node.data.trim() !== "");
+
+const SPOKEN_ATTRIBUTES = ["aria-label", "aria-valuetext", "placeholder", "alt", "title"];
+
+/** All that a person reads or hears. */
+export function shownTexts(): string[] {
+  const texts = shownElements().flatMap((element) => [
+    ...textNodesOf(element).map((node) => node.data),
+    ...SPOKEN_ATTRIBUTES.map((name) => element.getAttribute(name) ?? "")
+  ]);
+  return [...new Set([document.title, ...texts])].filter(Boolean);
+}
+
+/** Resolves once the page has stopped changing, or soon in any case, since a table in play never stops. */
+export async function settled(): Promise<void> {
+  await document.fonts.ready;
+  const giveUpAt = performance.now() + 1500;
+  let changed = true;
+  const observer = new MutationObserver(() => (changed = true));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
+  while (changed && performance.now() < giveUpAt) {
+    changed = false;
+    for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+  }
+  observer.disconnect();
+}
