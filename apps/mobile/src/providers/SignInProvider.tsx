@@ -3,6 +3,7 @@ import { type ReactNode, createContext, useContext, useEffect, useState } from "
 import { useSignal } from "@/hooks/useSignal";
 import { SignInState } from "@/services/account/signInState";
 import { thisDevice } from "@/services/account/thisDevice";
+import { removeSharedFiles } from "@/services/export/shareFile";
 
 const SignInContext = createContext<SignInState | null>(null);
 
@@ -11,6 +12,9 @@ export function SignInProvider({ children }: { children: ReactNode }) {
   const [signIn] = useState(() => new SignInState(thisDevice));
   const { kind } = useSignal(signIn.status);
   useEffect(() => void signIn.resume(), [signIn]);
+  useEffect(() => {
+    if (kind === "signedOut") removeSharedFiles();
+  }, [kind]);
   return kind === "starting" ? null : <SignInContext value={signIn}>{children}</SignInContext>;
 }
 

@@ -5,7 +5,9 @@ import { useTranslation } from "react-i18next";
 import { AppText, Button, Notice, OptionCard, Sheet } from "@/components/kit";
 import { SeePlansButton } from "@/components/plans";
 import { type LimitedKind, useRoomMaker } from "@/hooks/records/useRoomMaker";
-import { useErrorText, useFormat, usePokerWords } from "@/i18n";
+import { useErrorText, useFormat } from "@/i18n";
+
+import { useHandBrief } from "./useHandBrief";
 
 interface KeptLimitSheetProps {
   kind: LimitedKind;
@@ -18,7 +20,7 @@ export function KeptLimitSheet({ kind, onRoomMade, onClose }: KeptLimitSheetProp
   const { t } = useTranslation(["plans", "common"]);
   const errorText = useErrorText();
   const format = useFormat();
-  const words = usePokerWords();
+  const briefOf = useHandBrief();
   const room = useRoomMaker(kind, onRoomMade);
   const [isChoosing, setIsChoosing] = useState(false);
   const sheet = { visible: true, title: t(`limit.${kind}.title`, { limit: PLANS.Free.kept[kind] }), onClose };
@@ -58,10 +60,7 @@ export function KeptLimitSheet({ kind, onRoomMade, onClose }: KeptLimitSheetProp
           key={record.id}
           role="checkbox"
           {...("holeCards" in record
-            ? {
-                title: words.position(record.heroPosition),
-                detail: format.dateTime(record.playedAt)
-              }
+            ? briefOf(record)
             : { title: record.name, detail: format.date(record.date) })}
           selected={room.chosen.includes(record.id)}
           onPress={() => room.toggle(record.id)}

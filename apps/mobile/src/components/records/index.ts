@@ -1,2 +1,3 @@
 export { RecordsPending } from "./RecordsPending";
 export { SaveProblemSheet } from "./SaveProblemSheet";
+export { RecordMarks } from "./RecordMarks";
