@@ -33,7 +33,7 @@ const CURRENCY_WORD = "euros?|pesos?|d[oó]lar(?:es)?|dollars?|[美欧]?元|块�
 
 const UNITS: [AmountKind | "times", RegExp][] = [
   ["bb", / ?个?(?:bbs?|big blinds?|ciegas?(?: grandes?)?|大盲注?)$/i],
-  ["chips", / ?(?:chips?|fichas?|个?筹码|记分牌)$/i],
+  ["chips", / ?(?:chips?|(?:de )?fichas?|个?筹码|记分牌)$/i],
   ["money", new RegExp(`^(?:${CURRENCY}) ?| ?(?:${CURRENCY_WORD}|${CURRENCY})$`, "gi")],
   ["times", / ?[x×倍]$|^[x×] ?/i]
 ];

@@ -22,10 +22,10 @@ export function GlossaryView({ query, onQuery, sections, onBack }: GlossarySearc
           <Column>
             {entries.map(({ title, meaning }) => (
               <Column key={title} gap="none">
-                <AppText bold tone="accentText">
-                  {title}
+                <AppText bold>{title}</AppText>
+                <AppText variant="small" tone="muted">
+                  {meaning}
                 </AppText>
-                <AppText variant="small">{meaning}</AppText>
               </Column>
             ))}
           </Column>

@@ -1,0 +1,54 @@
+import assert from "node:assert/strict";
+import { readdirSync, readFileSync, statSync } from "node:fs";
+import { test } from "node:test";
+
+import { create } from "fontkit";
+
+import { LANGUAGE_NAMES } from "../../src/i18n/languages";
+import { flatten, readCatalog } from "../support/catalogFiles";
+import { speaking } from "../support/speaking";
+
+const FOLDER = "apps/mobile/assets/fonts";
+const FAMILIES = { "en-US": ["en", "Latin"], "es-ES": ["es", "Latin"], "zh-Hans-CN": ["zh-Hans", "Chinese"] };
+
+const openFont = (name) => create(readFileSync(`${FOLDER}/${name}.ttf`));
+const missingFrom = (font, text) =>
+  [...new Set(text)]
+    .filter((character) => character !== "\n" && !font.hasGlyphForCodePoint(character.codePointAt(0)))
+    .join("");
+
+function formattedSamples(locale) {
+  const { format } = speaking(locale);
+  return [
+    ...Array.from({ length: 12 }, (_, month) => format.dateTime(Date.UTC(2027, month, 15, month * 2))),
+    ...["USD", "EUR", "GBP", "CNY", "MXN"].map((currency) => format.signedMoney(-12_345.5, currency)),
+    ...[2e4, 2e6, 2e8].map(format.compactChips),
+    format.percent(0.5),
+    format.list(["A", "K", "Q"])
+  ];
+}
+
+for (const [locale, [language, family]] of Object.entries(FAMILIES)) {
+  for (const weight of ["Regular", "Bold"]) {
+    test(`${family}-${weight} draws all of ${language}, with figures of equal width`, () => {
+      const font = openFont(`${family}-${weight}`);
+      const text = [...flatten(readCatalog(language)).values(), ...formattedSamples(locale)].join("");
+      assert.equal(missingFrom(font, text), "", `Run "npm run fonts", or avoid: ${missingFrom(font, text)}`);
+      const widths = font.layout("0123456789", ["tnum"]).positions.map(({ xAdvance }) => xAdvance);
+      assert.equal(new Set(widths).size, 1);
+    });
+  }
+}
+
+test("the picker's own font draws every language's name", () => {
+  assert.equal(missingFrom(openFont("LanguageNames"), Object.values(LANGUAGE_NAMES).join("")), "");
+});
+
+test("the fonts and their licences come to at most 3 MB", () => {
+  const files = readdirSync(FOLDER);
+  assert.ok(files.reduce((sum, file) => sum + statSync(`${FOLDER}/${file}`).size, 0) <= 3_000_000);
+  assert.deepEqual(files.filter((file) => file.endsWith(".txt")).sort(), [
+    "Inter-OFL.txt",
+    "NotoSansSC-OFL.txt"
+  ]);
+});
