@@ -24,7 +24,9 @@ export const CHINESE_CHARACTERS = [
   ),
   codePoints(0x3000, 0x3011),
   codePoints(0xff01, 0xff5e),
-  "￥"
+  "￥",
+  // Outside that level, but at home in an interface or at a card table.
+  "浏阈弈筛渲拽甄斟酌犹豫鲨鲸赘骰梭斐羁绊诠瑕疵悖蹊跷咄睐辄迭冗昵暧眸瞥缜遐飙颚"
 ].join("");
 
 export function catalogCharacters(language: string): string {

@@ -36,7 +36,7 @@ test("no English is left in Spanish", () => {
 
 /** A poker word, and its everyday translations, which are wrong in a string where English has that word. */
 const FALSE_FRIENDS = [
-  [/\bcheck(s|ed)?\b(?! (it|the|your|that|this)\b)/i, /检查|支票/, /comprob|verific|cheque/i],
+  [/\bcheck(s|ed)?\b(?! (it|them|the|your|that|this|and)\b)/i, /检查|支票/, /comprob|verific|cheque/i],
   [/\bcall/i, /呼叫|打电话/, /llama[rd]/i],
   [/\braise[sd]? to|^raise/i, /提高|举起/, /levant|criar/i],
   [/\bfold/i, /折叠/, /doblar\b|plegar/i],
