@@ -15,8 +15,8 @@ type Settings = Record<string, string>;
  * Gives a test file the real app on a loopback port, with one database and a clock that only the test moves:
  * `const api = await openTestApi()`. Each test signs up its own users.
  */
-export async function openTestApi(settings: Settings = {}) {
-  const { database, close } = await openTestDatabase();
+export async function openTestApi(settings: Settings = {}, dump?: string) {
+  const { database, close } = await openTestDatabase(dump);
   const time = { now: Date.parse("2026-03-04T12:00:00.000Z") };
   const clock = () => time.now;
   const signer = createSigner(randomSecret(), clock);

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
 import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
+import { setFlagsFromString } from "node:v8";
 
 import { PGlite } from "@electric-sql/pglite";
 import pg from "pg";
@@ -15,6 +16,8 @@ const TEMPLATE = `${CACHE}pglite-${workspace.dependencies["@electric-sql/pglite"
 
 /** Loading an empty cluster is several times quicker than making one. */
 async function openInMemory() {
+  // A test file ends before optimising PostgreSQL's WebAssembly would pay.
+  setFlagsFromString("--liftoff-only");
   if (existsSync(TEMPLATE)) return PGlite.create({ loadDataDir: new Blob([await readFile(TEMPLATE)]) });
   const pglite = await PGlite.create();
   const unfinished = `${TEMPLATE}.${process.pid}`;
@@ -39,10 +42,15 @@ export async function createScratchDatabase(serverUrl: string) {
   return { url: url.href, drop: () => runOn(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
-/** On PostgreSQL when TEST_DATABASE_URL is set, and in memory otherwise. */
-export async function openTestDatabase() {
-  if (!process.env.TEST_DATABASE_URL) return adoptPglite(await openInMemory());
+/** On PostgreSQL when TEST_DATABASE_URL is set, and in memory otherwise. `dump` is loaded before migrating. */
+export async function openTestDatabase(dump = "") {
+  if (!process.env.TEST_DATABASE_URL) {
+    const pglite = await openInMemory();
+    await pglite.exec(`${dump}; RESET ALL`);
+    return adoptPglite(pglite);
+  }
   const scratch = await createScratchDatabase(process.env.TEST_DATABASE_URL);
+  await runOn(scratch.url, dump);
   const { database, close } = await openPostgres(scratch.url);
   return { database, close: () => close().then(scratch.drop) };
 }

@@ -1,6 +1,7 @@
 import type { KeptRecord } from "@trainer/shared/rules";
 import type { RecordEdit, RecordKind } from "@trainer/shared/schemas";
 
+import { Prisma } from "../../generated/client";
 import type { Database, Transaction } from "../../lib/database";
 import type { StoredUser } from "../accounts/accountsRepository";
 
@@ -31,6 +32,12 @@ export interface RecordsRepository {
 }
 
 const PAGE_SIZE = 200;
+
+/**
+ * A planner that underrates a user's records sorts all of them for every page. Given a limit that it cannot see,
+ * it walks the index instead.
+ */
+const firstRows = (count: number): Prisma.Sql => Prisma.sql`LIMIT (SELECT ${count}::integer)`;
 
 function lockedRecords(transaction: Transaction, user: StoredUser): LockedRecords {
   return {
@@ -91,13 +98,9 @@ export function recordsRepository(database: Database): RecordsRepository {
           SELECT * FROM "User" WHERE "id" = ${userId}::uuid FOR NO KEY UPDATE`;
         return user ? work(lockedRecords(transaction, user)) : null;
       }),
-    changedSince: (userId, cursor, count) =>
-      database.syncedRecord.findMany({
-        select: { kind: true, json: true, stamp: true },
-        where: { userId, stamp: { gt: cursor } },
-        orderBy: { stamp: "asc" },
-        take: count
-      }),
+    changedSince: (userId, cursor, count) => database.$queryRaw`
+      SELECT "kind", "json", "stamp" FROM "SyncedRecord"
+      WHERE "userId" = ${userId}::uuid AND "stamp" > ${cursor}::bigint ORDER BY "stamp" ${firstRows(count)}`,
     async *livePages(userId, kind) {
       let after = { time: "-infinity", id: "00000000-0000-0000-0000-000000000000" };
       for (;;) {
@@ -105,7 +108,7 @@ export function recordsRepository(database: Database): RecordsRepository {
           SELECT "json", "createdAt"::text AS "time", "id" FROM "SyncedRecord"
           WHERE "userId" = ${userId}::uuid AND "kind" = ${kind} AND NOT "deleted"
             AND ("createdAt", "id") > (${after.time}::text::timestamp, ${after.id}::uuid)
-          ORDER BY "createdAt", "id" LIMIT ${PAGE_SIZE}`;
+          ORDER BY "createdAt", "id" ${firstRows(PAGE_SIZE)}`;
         yield rows.map(({ json }) => json);
         if (rows.length < PAGE_SIZE) return;
         after = rows[rows.length - 1];
