@@ -21,6 +21,12 @@ export function otherStacksOf({ presetId, others, entrantsToCome }: Field): numb
   return stacks;
 }
 
+/** Every stack in the tournament, the hero's table first. */
+export const stacksOf = (field: Field): number[] => [
+  ...seatedPlayers(field).map(({ chips }) => chips),
+  ...otherStacksOf(field)
+];
+
 export function stageOfField(field: Field): Stage {
   const preset = presetById(field.presetId);
   const { paidPlaces, tableMax } = preset;

@@ -7,8 +7,10 @@ import { bettingOf, handLogOf, handOf } from "./handInPlay";
 import { recordHand, startHistory } from "./history";
 import { finishOfBust } from "./places";
 import { payoutForPlace, presetById } from "./presets";
-import type { RunState } from "./runState";
+import type { HandReview, RunState } from "./runState";
 import { seatTable } from "./seating";
+
+const UNREVIEWED: HandReview = { verdicts: [], luck: null };
 
 /** Crowns a hero who is the last one left, or else seats the table for the next hand. */
 function goOn(run: RunState, random: RandomSource): RunState {
@@ -17,7 +19,7 @@ function goOn(run: RunState, random: RandomSource): RunState {
 }
 
 /** Pays out a hand whose betting is over, plays the same hand at the other tables, and ranks those who busted. */
-export function finishHand(run: RunState, random: RandomSource): RunState {
+export function finishHand(run: RunState, random: RandomSource, review: HandReview = UNREVIEWED): RunState {
   const { deal } = handOf(run);
   const betting = bettingOf(run);
   if (betting.toAct !== NOBODY) throw new Error("The betting is not over");
@@ -41,7 +43,8 @@ export function finishHand(run: RunState, random: RandomSource): RunState {
   const heroStart = players[log.heroSeat].chips;
   const resultChips = finalStacks[log.heroSeat] - heroStart;
   const handsPlayed = run.handsPlayed + 1;
-  const history = recordHand(run.history, { handNumber: handsPlayed, log, resultChips });
+  const kept = { handNumber: handsPlayed, log, resultChips, verdicts: review.verdicts };
+  const history = recordHand(run.history, kept, review.luck);
   const next: RunState = { ...run, ...field, chairs, handsPlayed, history, hand: null };
   if (finalStacks[log.heroSeat] > 0) return goOn(next, random);
   const finish = finishOfBust(presetById(run.presetId), playersLeftIn(next), heroStart, bustedStacks);

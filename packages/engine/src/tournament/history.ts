@@ -1,21 +1,53 @@
-import type { KeptHand, RunHistory } from "./runState";
+import type { AllInLuck } from "../solver";
+import { presetById } from "./presets";
+import type { KeptHand, RunHistory, RunState } from "./runState";
 
 const HANDS_KEPT = 3;
 
-export const startHistory = (chips: number): RunHistory => ({ stacks: [chips], biggestHands: [] });
+export const startHistory = (chips: number): RunHistory => ({
+  stacks: [chips],
+  biggestHands: [],
+  costliestDecisions: [],
+  judgements: { right: 0, close: 0, mistake: 0 },
+  mistakeCost: 0,
+  luck: { allIns: 0, chips: 0, prize: 0 }
+});
 
-function keepLargest<Item>(kept: Item[], item: Item, sizeOf: (item: Item) => number): Item[] {
-  if (sizeOf(item) <= 0) return kept;
-  return [...kept, item].sort((first, second) => sizeOf(second) - sizeOf(first)).slice(0, HANDS_KEPT);
+function keepLargest(kept: KeptHand[], hand: KeptHand, sizeOf: (hand: KeptHand) => number): KeptHand[] {
+  if (sizeOf(hand) <= 0) return kept;
+  return [...kept, hand].sort((first, second) => sizeOf(second) - sizeOf(first)).slice(0, HANDS_KEPT);
 }
 
-/** In big blinds, or the last hands of a run would always be its biggest. */
+/** In big blinds, or a run's last hands would always be its biggest. */
 const swingOf = ({ resultChips, log }: KeptHand): number => Math.abs(resultChips) / log.bigBlind;
 
-export function recordHand(history: RunHistory, hand: KeptHand): RunHistory {
-  const { stacks, biggestHands } = history;
+/** What a hand's mistakes cost, in payout units. Close choices cost nothing. */
+export const mistakeCostOf = ({ verdicts }: KeptHand): number =>
+  verdicts.reduce((sum, { judgement, cost }) => sum + (judgement === "mistake" ? cost : 0), 0);
+
+export function recordHand(history: RunHistory, hand: KeptHand, handLuck: AllInLuck | null): RunHistory {
+  const { stacks, luck } = history;
+  const judgements = { ...history.judgements };
+  for (const { judgement } of hand.verdicts) judgements[judgement]++;
   return {
     stacks: [...stacks, stacks[stacks.length - 1] + hand.resultChips],
-    biggestHands: keepLargest(biggestHands, hand, swingOf)
+    biggestHands: keepLargest(history.biggestHands, hand, swingOf),
+    costliestDecisions: keepLargest(history.costliestDecisions, hand, mistakeCostOf),
+    judgements,
+    mistakeCost: history.mistakeCost + mistakeCostOf(hand),
+    luck: handLuck
+      ? { allIns: luck.allIns + 1, chips: luck.chips + handLuck.chips, prize: luck.prize + handLuck.prize }
+      : luck
   };
 }
+
+export interface RunSummary extends RunHistory, Pick<RunState, "finish" | "handsPlayed"> {
+  fieldSize: number;
+}
+
+export const summarizeRun = ({ presetId, finish, handsPlayed, history }: RunState): RunSummary => ({
+  ...history,
+  finish,
+  handsPlayed,
+  fieldSize: presetById(presetId).fieldSize
+});

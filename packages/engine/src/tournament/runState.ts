@@ -1,6 +1,7 @@
 import type { HandAction, HandLog, Stage } from "../betting";
 import type { Card } from "../cards";
 import type { PlayStyle, SeatStats } from "../opponents";
+import type { AllInLuck, AllInVerdict } from "../solver";
 import type { PresetId } from "./presets";
 
 export interface Player {
@@ -42,18 +43,32 @@ export interface Finish {
   payout: number;
 }
 
+export interface HandReview {
+  verdicts: AllInVerdict[];
+  luck: AllInLuck | null;
+}
+
 export interface KeptHand {
   /** Counted from 1 over the hero's hands. */
   handNumber: number;
   log: HandLog;
   resultChips: number;
+  verdicts: AllInVerdict[];
 }
 
 /** What the summary needs. It stays small: one number a hand and a few whole hands. */
 export interface RunHistory {
   /** The hero's chips at the start, and then after each hand. */
   stacks: number[];
+  /** The largest first, by big blinds won or lost. */
   biggestHands: KeptHand[];
+  /** Hands with an all-in mistake, the costliest first. */
+  costliestDecisions: KeptHand[];
+  /** Play: how the hero's all-in decisions were judged, and the payout units that the mistakes cost. */
+  judgements: Record<AllInVerdict["judgement"], number>;
+  mistakeCost: number;
+  /** Luck: results less expectation, summed over the all-ins that had cards to come. */
+  luck: AllInLuck & { allIns: number };
 }
 
 /** A run as plain JSON. Nothing changes one in place: every step returns a new one. */

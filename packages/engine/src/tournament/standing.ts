@@ -1,6 +1,6 @@
 import type { Stage } from "../betting";
 import { NO_STATS, type SeatStats } from "../opponents";
-import { otherStacksOf, playersLeftIn, seatedPlayers, stageOfField } from "./field";
+import { playersLeftIn, seatedPlayers, stacksOf, stageOfField } from "./field";
 import { averageStackOf, blindsAt, levelAt, payoutForPlace, presetById } from "./presets";
 import type { BlindLevel, Preset } from "./presets";
 import type { RunState } from "./runState";
@@ -49,9 +49,8 @@ export function standingOf(run: RunState): Standing {
   const { levelHands, blindSchedule, paidPlaces } = preset;
   const level = levelAt(preset, run.clock);
   const playersLeft = playersLeftIn(run);
-  const seated = seatedPlayers(run);
-  const heroStack = seated.find(({ id }) => id === run.heroId)?.chips ?? 0;
-  const stacks = [...seated.map(({ chips }) => chips), ...otherStacksOf(run)];
+  const heroStack = seatedPlayers(run).find(({ id }) => id === run.heroId)?.chips ?? 0;
+
   return {
     stage: stageOfField(run),
     level,
@@ -61,7 +60,7 @@ export function standingOf(run: RunState): Standing {
     entrantsToCome: run.entrantsToCome,
     paidPlaces,
     heroStack,
-    heroRank: run.finish?.place ?? 1 + stacks.filter((chips) => chips > heroStack).length,
+    heroRank: run.finish?.place ?? 1 + stacksOf(run).filter((chips) => chips > heroStack).length,
     averageStack: averageStackOf(preset, playersLeft),
     nextPayJump: nextPayJump(preset, playersLeft)
   };

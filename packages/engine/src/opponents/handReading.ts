@@ -1,0 +1,79 @@
+import { BOARD_SIZES, type HandLog } from "../betting";
+import {
+  cardOf,
+  classOf,
+  comboCount,
+  hasKnownSuit,
+  parseCard,
+  rankOfText,
+  suitOf,
+  SUITS,
+  type Card,
+  type CardText,
+  type RandomSource
+} from "../cards";
+import { equityAgainstCombos } from "./comboRange";
+import type { Sliced } from "../slices";
+import { followLine, rivalsOf } from "./line";
+import { boardOn, rangeOfSeat } from "./plausibleRange";
+import { NO_HANDS } from "./ranges";
+import { readTable } from "./tableRead";
+
+/** The hero's position at one point of a recorded hand, read as an opponent would read its own. */
+export interface HandReading {
+  /** The hero's share of the pot against all of `ranges` at once. */
+  equity: number;
+  /** For each rival still in the hand, how much of each of the 169 classes its actions leave plausible. */
+  ranges: { seat: number; weights: number[] }[];
+  /** The share of all holdings that the hero's cards beat on this board; null before the flop. */
+  standing: number | null;
+  /** Cards to come that would give the hero a straight or a flush. */
+  outs: number;
+}
+
+/** A suit is forgotten when it did not matter, so each such card takes the free suit that is rarest in sight. */
+function withLikelySuits(texts: CardText[]): Card[] {
+  const seen = texts.filter(hasKnownSuit).map(parseCard);
+  const timesSeen = (card: Card): number => seen.filter((other) => suitOf(other) === suitOf(card)).length;
+  return texts.map((text) => {
+    if (hasKnownSuit(text)) return parseCard(text);
+    const [card] = SUITS.map((_, suit) => cardOf(rankOfText(text), suit))
+      .filter((candidate) => !seen.includes(candidate))
+      .sort((first, second) => timesSeen(first) - timesSeen(second));
+    seen.push(card);
+    return card;
+  });
+}
+
+/** Reads a valid hand after its first `actionCount` actions. Opponents' cards in the log are never looked at. */
+export function* readHand(
+  log: HandLog,
+  actionCount: number,
+  random: RandomSource,
+  samples: number
+): Sliced<HandReading> {
+  const line = followLine(readTable(log), log.actions.slice(0, actionCount));
+  const { street } = line.state;
+  const [first, second, ...board] = withLikelySuits([
+    ...log.holeCards,
+    ...log.board.slice(0, BOARD_SIZES[street])
+  ]);
+  const rivals = rivalsOf(line.state, log.heroSeat);
+  const comboRanges = [];
+  for (const rival of rivals) {
+    comboRanges.push(rangeOfSeat(line, rival, board, [first, second]));
+    yield;
+  }
+  const equity = yield* equityAgainstCombos([first, second], comboRanges, board, random, samples);
+  const ranges = comboRanges.map(({ combos, weights }, rival) => {
+    const byClass = Array.from(NO_HANDS);
+    combos.forEach((combo, index) => {
+      const handClass = classOf(...combo);
+      byClass[handClass] += weights[index] / comboCount(handClass);
+    });
+    return { seat: rivals[rival], weights: byClass };
+  });
+  if (street === "preflop") return { equity, ranges, standing: null, outs: 0 };
+  const { standing, outs } = boardOn(line, board, street);
+  return { equity, ranges, standing: standing(first, second), outs: outs(first, second) };
+}
