@@ -38,6 +38,7 @@ const expo = spawn(
     stdio: "inherit",
     env: {
       ...process.env,
+      EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       EXPO_PUBLIC_API_URL: `http://${host}:${apiPort}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: host

@@ -37,4 +37,8 @@ function buildWebApp(): void {
   console.log("Opening the database…");
 }
 
+// npm passes a stop signal only as far as the shell that it runs this in, so stop when that shell has gone.
+const shell = process.ppid;
+setInterval(() => process.ppid !== shell && process.kill(process.pid), 500).unref();
+
 await startServer({ ...process.env, WEB_DIR }, { prepare: buildWebApp });
