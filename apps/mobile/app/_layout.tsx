@@ -1,9 +1,11 @@
 import { Stack, type ErrorBoundaryProps } from "expo-router";
+import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { LanguageProvider } from "@/i18n";
 import { SignInProvider } from "@/providers/SignInProvider";
 import { CrashView } from "@/screens/shell/CrashView";
+import { reportCrash } from "@/services/crashes/crashReports";
 import { AppearanceProvider } from "@/theme";
 
 export default function AppShell() {
@@ -21,7 +23,8 @@ export default function AppShell() {
 }
 
 /** Drawn in place of the root layout, so it brings its own language and theme. */
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => reportCrash(error), [error]);
   return (
     <LanguageProvider>
       <AppearanceProvider>

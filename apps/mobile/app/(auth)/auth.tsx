@@ -1,15 +1,10 @@
-import { useFocusEffect } from "expo-router";
 import { maybeCompleteAuthSession } from "expo-web-browser";
+import { useEffect } from "react";
 
-import { goBack } from "@/utilities/goBack";
+import EntryRoute from "./sign-in";
 
-function handOverCode() {
-  maybeCompleteAuthSession();
-  goBack("/sign-in");
-}
-
-/** Where the hosted sign-in returns. The screen that opened it takes the code, so there is nothing to draw. */
+/** On the web the hosted sign-in returns here in its own window, which hands the code to its opener. */
 export default function HostedReturnRoute() {
-  useFocusEffect(handOverCode);
-  return null;
+  useEffect(() => void maybeCompleteAuthSession(), []);
+  return <EntryRoute />;
 }

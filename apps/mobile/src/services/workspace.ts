@@ -12,6 +12,7 @@ import { SyncScheduler } from "./sync/syncScheduler";
 /** All that belongs to the signed-in user. Another user gets another one, so nothing carries over. */
 export interface Workspace {
   userId: string;
+  store: UserStore;
   request: SendRequest;
   account: AccountState;
   records: RecordStore;
@@ -46,5 +47,5 @@ export function openWorkspace({
     syncRound({ request, records, account, cursor }).finally(() => account.current())
   );
   const writer = recordWriter({ records, account, newId, onEdited: () => sync.soon() });
-  return { userId: known.account.id, request, account, records, writer, values, sync };
+  return { userId: known.account.id, store, request, account, records, writer, values, sync };
 }

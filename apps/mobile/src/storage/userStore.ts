@@ -4,7 +4,9 @@ import type { KeyValueStore } from "./keyValueStore";
 const STORE_FORMAT_VERSION = 1;
 
 export interface UserStore extends KeyValueStore {
-  /** Removes all that the user has on this device, and refuses any write that comes later. */
+  /** Refuses every later change, so that a reply which comes after sign-out cannot undo newer work. */
+  close(): void;
+  /** Closes the store, and removes all that the user has on this device. */
   wipe(): Promise<void>;
 }
 
@@ -12,18 +14,20 @@ export interface UserStore extends KeyValueStore {
 export function userStoreOf(device: KeyValueStore, userId: string): UserStore {
   const userPrefix = `user/${userId}/`;
   const prefix = `${userPrefix}v${STORE_FORMAT_VERSION}/`;
-  let isWiped = false;
+  let isOpen = true;
+  const ifOpen = (change: () => Promise<void>): Promise<void> =>
+    isOpen ? change() : Promise.reject(new Error("The user's store is closed"));
 
   return {
     keys: async (start) => (await device.keys(prefix + start)).map((key) => key.slice(prefix.length)),
     read: (keys) => device.read(keys.map((key) => prefix + key)),
-    async write(entries) {
-      if (isWiped) throw new Error("The user's store was wiped");
-      await device.write(entries.map(([key, text]) => [prefix + key, text]));
+    write: (entries) => ifOpen(() => device.write(entries.map(([key, text]) => [prefix + key, text]))),
+    remove: (keys) => ifOpen(() => device.remove(keys.map((key) => prefix + key))),
+    close() {
+      isOpen = false;
     },
-    remove: (keys) => device.remove(keys.map((key) => prefix + key)),
     async wipe() {
-      isWiped = true;
+      isOpen = false;
       await device.remove(await device.keys(userPrefix));
     }
   };

@@ -5,7 +5,7 @@ import { type SignInEnding, signedInClient } from "../../api/signedInClient";
 import type { KeyValueStore } from "../../storage/keyValueStore";
 import { storedValuesOf } from "../../storage/storedValues";
 import { type TokenVault, tokensOf } from "../../storage/tokenVault";
-import { type UserStore, userStoreOf } from "../../storage/userStore";
+import { userStoreOf } from "../../storage/userStore";
 import { type Signal, createSignal } from "../../utilities/signal";
 import { type Workspace, openWorkspace } from "../workspace";
 import { type KnownAccount, knownAccountIn, knownAccountOf } from "./accountState";
@@ -27,7 +27,6 @@ export type SignInStatus =
 /** Who is signed in on this device. */
 export class SignInState {
   readonly status: Signal<SignInStatus> = createSignal<SignInStatus>({ kind: "starting" });
-  private readonly stores = new Map<string, UserStore>();
 
   constructor(private readonly device: Device) {}
 
@@ -50,44 +49,44 @@ export class SignInState {
   }
 
   /** The user's records stay on the device, so that edits which have not synced are not lost. */
-  async signOut({ userId }: Workspace): Promise<void> {
+  async signOut(workspace: Workspace): Promise<void> {
     const tokens = await this.device.vault.read();
-    await this.end(userId, "signed_out");
-    if (tokens?.userId !== userId) return;
+    await this.end(workspace, "signed_out");
+    if (tokens?.userId !== workspace.userId) return;
     // Offline this fails, and the token, which nobody holds any more, lapses by itself.
     this.device.send(ENDPOINTS.signOut, { refreshToken: tokens.refreshToken }).catch(() => undefined);
   }
 
-  async deleteAccount({ userId, request }: Workspace, confirmation: string): Promise<void> {
-    await request(ENDPOINTS.deleteAccount, { confirmation });
-    await this.end(userId, "account_deleted");
+  async deleteAccount(workspace: Workspace, confirmation: string): Promise<void> {
+    await workspace.request(ENDPOINTS.deleteAccount, { confirmation });
+    await this.end(workspace, "account_deleted");
   }
 
-  private async open(userId: string, update: (stored: KnownAccount | null) => KnownAccount | null) {
+  private async open(
+    userId: string,
+    update: (stored: KnownAccount | null) => KnownAccount | null
+  ): Promise<Workspace | null> {
     const { send, vault, now: deviceNow, newId } = this.device;
-    const store = this.storeOf(userId);
+    const store = userStoreOf(this.device.store, userId);
     const values = storedValuesOf(store);
     const stored = await knownAccountIn(values).read();
     const known = update(stored);
     if (!known) return null;
     if (known !== stored) await knownAccountIn(values).set(known);
-    const request = signedInClient({ userId, send, vault, onEnded: (ending) => this.end(userId, ending) });
-    return openWorkspace({ known, store, values, request, deviceNow, newId });
+
+    const request = signedInClient({ userId, send, vault, onEnded: (ending) => this.end(workspace, ending) });
+    const workspace = openWorkspace({ known, store, values, request, deviceNow, newId });
+    return workspace;
   }
 
-  private storeOf(userId: string): UserStore {
-    const store = this.stores.get(userId) ?? userStoreOf(this.device.store, userId);
-    this.stores.set(userId, store);
-    return store;
-  }
-
-  private async end(userId: string, ending: SignInEnding): Promise<void> {
-    // The tokens go last: if the app closes first, they lead to the same answer and the same wipe.
-    if (ending === "account_deleted") await this.storeOf(userId).wipe();
+  private async end(workspace: Workspace, ending: SignInEnding): Promise<void> {
+    if (ending === "account_deleted") await workspace.store.wipe();
     const status = this.status.get();
-    if (status.kind !== "signedIn" || status.workspace.userId !== userId) return;
-    status.workspace.sync.stop();
-    this.status.set({ kind: "signedOut", ending });
-    if ((await this.device.vault.read())?.userId === userId) await this.device.vault.clear();
+    if (status.kind !== "signedIn" || status.workspace !== workspace) return;
+    if ((await this.device.vault.read())?.userId === workspace.userId) await this.device.vault.clear();
+    workspace.sync.stop();
+    workspace.store.close();
+    // A call that was on its way finds the tokens gone, which must not replace the real reason.
+    if (this.status.get() === status) this.status.set({ kind: "signedOut", ending });
   }
 }
