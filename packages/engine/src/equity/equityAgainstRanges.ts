@@ -10,7 +10,11 @@ type Combo = [Card, Card];
 let combosByClass: Combo[][] | undefined;
 
 /** Draws from a range's combinations that the known cards leave possible; null when they leave none. */
-function comboPicker(range: ClassWeights, known: Uint8Array, random: RandomSource): () => Combo | null {
+export function comboPicker(
+  range: ClassWeights,
+  known: Uint8Array,
+  random: RandomSource
+): () => Combo | null {
   combosByClass ??= Array.from({ length: CLASS_COUNT }, (_, index) => combosOf(index));
   const combos: Combo[] = [];
   const runningTotals: number[] = [];

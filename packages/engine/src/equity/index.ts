@@ -1,3 +1,4 @@
-export { equityAgainstRanges } from "./equityAgainstRanges";
+export { comboPicker, equityAgainstRanges } from "./equityAgainstRanges";
 export { exactEquity } from "./exactEquity";
 export { knownCardsEquity } from "./knownCardsEquity";
+export { startDeal, takeFreeCard, type Deal } from "./sampledEquity";

@@ -26,7 +26,8 @@ export function showdownValues<Value>(
       for (let rival = 0; rival < seats.length; rival++) if (strengths[seats[rival]] > strength) order++;
     }
     let value = valuesByOrder.get(order);
-    if (value === undefined) valuesByOrder.set(order, (value = valueOf(settle(state, strengths).finalStacks)));
+    if (value === undefined)
+      valuesByOrder.set(order, (value = valueOf(settle(state, strengths).finalStacks)));
     return value;
   };
 }

@@ -44,12 +44,17 @@ export function* allInLuck(log: HandLog): Sliced<AllInLuck | null> {
 
   const holeCards = texts.map(parseCard);
   const board = holeCards.splice(0, BOARD_SIZES.river);
-  const resultOf = showdownValues(state, (stacks) => ({ chips: stacks[log.heroSeat], prize: hand.prizeOf(stacks) }));
+  const resultOf = showdownValues(state, (stacks) => ({
+    chips: stacks[log.heroSeat],
+    prize: hand.prizeOf(stacks)
+  }));
   const strengths = state.stacks.map(() => 0);
 
   function resultOn(fullBoard: Card[]): AllInLuck {
     const strengthOf = boardEvaluator(fullBoard);
-    seats.forEach((seat, place) => (strengths[seat] = strengthOf(holeCards[2 * place], holeCards[2 * place + 1])));
+    seats.forEach(
+      (seat, place) => (strengths[seat] = strengthOf(holeCards[2 * place], holeCards[2 * place + 1]))
+    );
     return resultOf(strengths);
   }
 

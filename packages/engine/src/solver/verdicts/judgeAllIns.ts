@@ -60,7 +60,11 @@ function rangesToShow(
   });
 }
 
-function* judgeAction(hand: PricedHand, policyAt: PolicyAt, actionIndex: number): Sliced<AllInVerdict | null> {
+function* judgeAction(
+  hand: PricedHand,
+  policyAt: PolicyAt,
+  actionIndex: number
+): Sliced<AllInVerdict | null> {
   const { log } = hand;
   const state = bettingAfter(log, actionIndex);
   const isFirstIn = log.actions.slice(0, actionIndex).every(({ type }) => type === "fold");
@@ -71,7 +75,10 @@ function* judgeAction(hand: PricedHand, policyAt: PolicyAt, actionIndex: number)
   const ranges = yield* rangesShown(log, actionIndex, policyAt);
   const random = seededRandom(SEED);
   const heroCards = log.holeCards.map(parseCard);
-  const deal = yield* prepareDeals({ heroSeat: log.heroSeat, heroCards, ranges, folded: state.folded }, random);
+  const deal = yield* prepareDeals(
+    { heroSeat: log.heroSeat, heroCards, ranges, folded: state.folded },
+    random
+  );
   const ifFold = playTree(hand, policyAt, actionIndex, { type: "fold", to: 0 });
   yield;
   const ifAllIn = playTree(hand, policyAt, actionIndex, allInMove);

@@ -1,4 +1,11 @@
-import { bettingAfter, NOBODY, toHandAction, type BettingState, type HandAction, type Move } from "../../betting";
+import {
+  bettingAfter,
+  NOBODY,
+  toHandAction,
+  type BettingState,
+  type HandAction,
+  type Move
+} from "../../betting";
 import { liveSeats, showdownValues } from "../showdowns";
 import { policyMoves, type PolicyAt, type PolicyMove } from "./policyMoves";
 import type { PricedHand } from "./pricedHand";
@@ -42,7 +49,8 @@ export function playTree(hand: PricedHand, policyAt: PolicyAt, actionCount: numb
     const state = bettingAfter({ ...hand.log, actions }, actions.length);
     if (state.toAct === NOBODY || state.street !== "preflop") return endingOf(state, hand);
     const options = policyMoves(state, policyAt(actionCount, state.toAct, instead));
-    const grow = (option: number): PlayNode => nodeAfter([...instead, toHandAction(state, options[option].move)]);
+    const grow = (option: number): PlayNode =>
+      nodeAfter([...instead, toHandAction(state, options[option].move)]);
     return { seat: state.toAct, options, next: [], grow };
   }
 

@@ -7,7 +7,11 @@ import { policyMoves, type PolicyAt } from "./policyMoves";
  * By seat: how often each class would have played as the seat did in the log's first actions. Null for the hero and
  * for a seat that has not acted. A raise of any size short of all-in counts as the policy's raise.
  */
-export function* rangesShown(log: HandLog, actionCount: number, policyAt: PolicyAt): Sliced<(number[] | null)[]> {
+export function* rangesShown(
+  log: HandLog,
+  actionCount: number,
+  policyAt: PolicyAt
+): Sliced<(number[] | null)[]> {
   const ranges = log.stacks.map((): number[] | null => null);
   for (const [index, { seat, type }] of log.actions.slice(0, actionCount).entries()) {
     if (seat === log.heroSeat) continue;

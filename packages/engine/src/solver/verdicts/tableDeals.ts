@@ -45,7 +45,7 @@ export function* prepareDeals(
 
   function redeal(): boolean {
     reset();
-    for (let place = 0, clashes = 0; place < known.length; ) {
+    for (let place = 0, clashes = 0; place < known.length;) {
       const { seat, pick } = known[place];
       const combo = pick();
       if (combo === null || clashes > MAX_CLASHES) return false;
