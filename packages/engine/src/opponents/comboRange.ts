@@ -1,6 +1,6 @@
 import { BOARD_SIZES } from "../betting";
 import { CLASS_COUNT, combosOf, randomUnit, type Card, type ClassWeights, type RandomSource } from "../cards";
-import { startDeal, takeFreeCard } from "../equity/sampledEquity";
+import { startDeal, takeFreeCard } from "../equity";
 import { boardEvaluator } from "../evaluator";
 import type { Sliced } from "../slices";
 

@@ -1,5 +1,5 @@
 import { COMBO_COUNT, comboCount, rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
-import { CLASSES_BY_STRENGTH } from "../solver/classOrders";
+import { CLASSES_BY_STRENGTH } from "../solver";
 import { callValues } from "./callValue";
 import { effectiveWager, hasPosition } from "./line";
 import { BLUFFING_CLASSES } from "./openingOrder";

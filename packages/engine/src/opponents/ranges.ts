@@ -6,8 +6,7 @@ import {
   type ClassWeights,
   type PreflopPolicy
 } from "../cards";
-import { topRange, CLASSES_BY_SHOVE_VALUE, CLASSES_BY_STRENGTH } from "../solver/classOrders";
-import { equityVsRange } from "../solver/preflopEquity";
+import { equityVsRange, topRange, CLASSES_BY_SHOVE_VALUE, CLASSES_BY_STRENGTH } from "../solver";
 import { CLASSES_BY_OPENING_VALUE } from "./openingOrder";
 
 export const emptyRange = (): Float64Array => new Float64Array(CLASS_COUNT);

@@ -39,7 +39,7 @@ export const TRAITS: Record<PlayStyle, Traits> = {
     bluffFactor: 1
   },
   loose: {
-    openFactor: 1.7,
+    openFactor: 2,
     openSize: 2.5,
     limpShare: 0.6,
     shoveFactor: 1,
@@ -49,10 +49,10 @@ export const TRAITS: Record<PlayStyle, Traits> = {
     bluffFactor: 0.5
   },
   aggressive: {
-    openFactor: 1.5,
+    openFactor: 1.75,
     openSize: 2.2,
     limpShare: 0,
-    shoveFactor: 1.6,
+    shoveFactor: 1.8,
     callFactor: 1.1,
     callMargin: 0,
     valueMargin: -0.04,

@@ -8,7 +8,7 @@ import {
 } from "../betting";
 import type { ClassWeights, PreflopPolicy } from "../cards";
 import { fieldOf } from "../icm";
-import { preparePushFold, type PushFoldStrategy } from "../solver/pushFold/strategy";
+import { preparePushFold, type PushFoldStrategy } from "../solver";
 import type { BoardRead } from "./boardRead";
 
 /** A stack that nobody noted is taken to be at least this deep. */

@@ -1,5 +1,5 @@
 import { rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
-import { CLASSES_BY_SHOVE_VALUE } from "../solver/classOrders";
+import { CLASSES_BY_SHOVE_VALUE } from "../solver";
 import { hasPosition } from "./line";
 
 import type { PreflopSpot } from "./preflopSpot";

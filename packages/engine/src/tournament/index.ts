@@ -5,6 +5,7 @@ export { mistakeCostOf, summarizeRun, type RunSummary } from "./history";
 export { botMove, playOpponentMove } from "./opponentTurn";
 export { BUY_IN, payoutsOf, PRESET_IDS, presetById, PRESETS } from "./presets";
 export type { BlindLevel, Preset, PresetId } from "./presets";
+export { reviewHand } from "./review";
 export { LATE_STARTS } from "./runState";
 export type { Finish, HandReview, KeptHand, LateStart, RunState } from "./runState";
 export { bubbleStart, stageOf, type StageFacts } from "./stages";

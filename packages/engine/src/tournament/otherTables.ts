@@ -2,8 +2,9 @@ import type { Stage } from "../betting";
 import { randomBelow, randomUnit, shuffleFront, type RandomSource } from "../cards";
 import { allInChance } from "./allInRate";
 
-/** The usual swing of a pot that ends without an all-in, in big blinds. */
-const SMALL_POT_BB = 2;
+/** A pot that ends without an all-in moves this share of the shorter stack, up to a few big blinds. */
+const SMALL_POT_SHARE = 1 / 3;
+const SMALL_POT_MOST_BB = 5;
 
 export interface TableConditions {
   tableMax: number;
@@ -26,22 +27,27 @@ function playTable(
 ): void {
   const { bigBlind, stage } = conditions;
   const shortestFirst = table.slice().sort((first, second) => stacks[first] - stacks[second]);
-  for (let rank = 0; rank < table.length - 1; rank++) {
+  const shorterOf = (first: number, second: number): number => Math.min(stacks[first], stacks[second]);
+  // From the deepest down, so that a short stack that has just doubled is not put at risk again.
+  for (let rank = table.length - 2; rank >= 0; rank--) {
     const player = shortestFirst[rank];
     const coveredBy = table.length - 1 - rank;
     if (randomUnit(random) >= allInChance(stacks[player] / bigBlind, table.length, coveredBy, stage))
       continue;
     const rival = shortestFirst[rank + 1 + randomBelow(random, coveredBy)];
-    return gamble(stacks, player, rival, stacks[player], random);
+    gamble(stacks, player, rival, shorterOf(player, rival), random);
   }
   const [first, second] = table;
-  const stake = SMALL_POT_BB * bigBlind;
-  if (stacks[first] > stake && stacks[second] > stake) gamble(stacks, first, second, stake, random);
+  const blinds = Math.min(
+    SMALL_POT_MOST_BB,
+    Math.floor((SMALL_POT_SHARE * shorterOf(first, second)) / bigBlind)
+  );
+  gamble(stacks, first, second, blinds * bigBlind, random);
 }
 
 /**
  * The stacks after one hand at each table away from the hero. No cards are dealt there: the players are spread
- * over balanced tables, and each table sees either an all-in, as often as a played table would, or a small pot.
+ * over balanced tables, and each table sees all-ins as often as a played table would, and one small pot.
  */
 export function playOtherTables(
   startStacks: number[],

@@ -25,77 +25,54 @@ export interface Preset {
   payoutPct: number[];
 }
 
-function turbo(
-  id: PresetId,
-  shape: Omit<Preset, "id" | "blindSchedule" | "paidPlaces">,
-  bigBlinds: number[]
-): Preset {
+/** Every preset climbs the same ladder, at its own pace. */
+const BIG_BLINDS = [
+  200, 300, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 10_000, 12_000, 16_000,
+  20_000, 24_000, 30_000, 40_000, 60_000, 100_000
+];
+
+function turbo(id: PresetId, shape: Omit<Preset, "id" | "blindSchedule" | "paidPlaces">): Preset {
   return {
     id,
     ...shape,
     paidPlaces: shape.payoutPct.length,
-    blindSchedule: bigBlinds.map((bigBlind) => ({ smallBlind: bigBlind / 2, bigBlind, ante: bigBlind }))
+    blindSchedule: BIG_BLINDS.map((bigBlind) => ({ smallBlind: bigBlind / 2, bigBlind, ante: bigBlind }))
   };
 }
 
 export const PRESETS: Preset[] = [
-  turbo(
-    "2-max",
-    {
-      tableMax: 2,
-      fieldSize: 64,
-      lateEntrants: 8,
-      startStack: 10_000,
-      levelHands: 10,
-      payoutPct: [29, 19, 13, 10, 7.5, 6, 5, 4, 3.5, 3]
-    },
-    [200, 300, 400, 600, 800, 1200, 1600, 2400, 3000, 4000, 6000, 8000, 12000, 16000, 24000, 40000, 60000]
-  ),
-  turbo(
-    "6-max",
-    {
-      tableMax: 6,
-      fieldSize: 60,
-      lateEntrants: 6,
-      startStack: 10_000,
-      levelHands: 8,
-      payoutPct: [30, 20, 14, 10, 7.5, 6, 5, 4, 3.5]
-    },
-    [
-      200, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000,
-      60000
-    ]
-  ),
-  turbo(
-    "8-max",
-    {
-      tableMax: 8,
-      fieldSize: 72,
-      lateEntrants: 8,
-      startStack: 10_000,
-      levelHands: 8,
-      payoutPct: [28, 19, 13, 9.5, 7.5, 5.5, 4.5, 4, 3.5, 3, 2.5]
-    },
-    [
-      200, 400, 600, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000,
-      60000
-    ]
-  ),
-  turbo(
-    "9-max",
-    {
-      tableMax: 9,
-      fieldSize: 100,
-      lateEntrants: 10,
-      startStack: 10_000,
-      levelHands: 8,
-      payoutPct: [24, 16.5, 12, 9, 7, 5.5, 4.5, 3.7, 3.1, 2.7, 2.7, 2.4, 2.4, 2.25, 2.25]
-    },
-    [
-      200, 400, 800, 1200, 1600, 2000, 2400, 3000, 4000, 5000, 6000, 8000, 12000, 16000, 24000, 40000, 60000,
-      100000
-    ]
-  )
+  turbo("2-max", {
+    tableMax: 2,
+    fieldSize: 64,
+    lateEntrants: 8,
+    startStack: 10_000,
+    levelHands: 12,
+    payoutPct: [29, 19, 13, 10, 7.5, 6, 5, 4, 3.5, 3]
+  }),
+  turbo("6-max", {
+    tableMax: 6,
+    fieldSize: 60,
+    lateEntrants: 6,
+    startStack: 10_000,
+    levelHands: 10,
+    payoutPct: [30, 20, 14, 10, 7.5, 6, 5, 4, 3.5]
+  }),
+  turbo("8-max", {
+    tableMax: 8,
+    fieldSize: 72,
+    lateEntrants: 8,
+    startStack: 10_000,
+    levelHands: 9,
+    payoutPct: [28, 19, 13, 9.5, 7.5, 5.5, 4.5, 4, 3.5, 3, 2.5]
+  }),
+  turbo("9-max", {
+    tableMax: 9,
+    fieldSize: 100,
+    lateEntrants: 10,
+    startStack: 10_000,
+    levelHands: 8,
+    payoutPct: [24, 16.5, 12, 9, 7, 5.5, 4.5, 3.7, 3.1, 2.7, 2.7, 2.4, 2.4, 2.25, 2.25]
+  })
 ];
 
 export function presetById(id: PresetId): Preset {
