@@ -11,7 +11,7 @@ const VALUE_STANDING = 0.81;
 /** The standing from which a hand calls a half-pot bet. */
 const CALL_STANDING = 0.55;
 /** Bluffs for each value hand behind a pot-sized bet. Earlier streets have more, since bluffs can still improve. */
-const BLUFF_RATIOS: Record<Street, number> = { preflop: 0, flop: 2, turn: 1, river: 0.4 };
+const BLUFF_RATIOS: Record<Street, number> = { preflop: 0, flop: 2.2, turn: 1.25, river: 0.6 };
 
 export const boardOn = ({ table }: Line, board: Card[], street: Street): BoardRead => {
   const cards = board.slice(0, BOARD_SIZES[street]);

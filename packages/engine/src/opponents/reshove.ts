@@ -7,6 +7,9 @@ import { lossWeight } from "./tableRead";
 /** How often each other player still in the hand holds enough to call a re-shove. */
 const WAKE_UP_SHARE = 0.04;
 
+/** A short stack that calls often plays for the rest of its chips anyway, without the chance of a fold. */
+const CALL_DISCOUNT = 0.5;
+
 /** The widest that a re-shove can be and still be believed: wider against a wide raiser, and with a short stack. */
 function credibleShare({ state, traits }: PreflopSpot, stake: number, raiseShare: number): number {
   const reward = Math.min(1, Math.max(0.25, (2.3 * state.pot) / stake));
@@ -21,8 +24,8 @@ function callingShare({ table, state, seat }: PreflopSpot, stake: number, shoveS
   return rangeShare(handsAbove(equitiesAgainst(strongestHands(shoveShare)), needed));
 }
 
-/** The hands that gain more by going all-in over a raise than `otherwise`, their value in chips if they do not. */
-export function reshoveRange(spot: PreflopSpot, otherwise: ClassWeights): ClassWeights {
+/** The hands that gain more by going all-in over a raise than by folding, or by a call worth `callValues`. */
+export function reshoveRange(spot: PreflopSpot, callValues: ClassWeights): ClassWeights {
   const { table, state, seat, entrants, behind, rangeOf } = spot;
   const { pot, wagers, lastAggressor: raiser } = state;
   const stake = effectiveWager(state, [raiser]);
@@ -43,7 +46,8 @@ export function reshoveRange(spot: PreflopSpot, otherwise: ClassWeights): ClassW
     const againstRaiser = pot + callChance * (ifCalled - pot);
     const value = againstRaiser + wakeUpChance * (whenWoken[index] * swing - cost - againstRaiser);
     // A hand that profits even when it is called needs nobody to believe it.
-    if (value > 0 && value > otherwise[index]) range[index] = ifCalled > 0 ? 1 : credible[index];
+    if (value > 0 && value > CALL_DISCOUNT * callValues[index])
+      range[index] = ifCalled > 0 ? 1 : credible[index];
   }
   return range;
 }

@@ -1,9 +1,18 @@
-import { rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
+import { comboCount, rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
 import { CLASSES_BY_SHOVE_VALUE } from "../solver";
 import { hasPosition } from "./line";
 
 import type { PreflopSpot } from "./preflopSpot";
-import { ALL_HANDS, bestOpeners, bestShoves, NO_HANDS, policyFrom, resizeRange, scaleOdds } from "./ranges";
+import {
+  ALL_HANDS,
+  bestOpeners,
+  bestShoves,
+  NO_HANDS,
+  policyFrom,
+  rangeFrom,
+  resizeRange,
+  scaleOdds
+} from "./ranges";
 import { neatWager } from "./sizing";
 import { lossWeight } from "./tableRead";
 
@@ -21,6 +30,7 @@ const HEADS_UP_OPEN_FACTOR = 1.6;
 const OVER_LIMPERS_FACTOR = 0.55;
 /** The small blind, at half price, plays this much more widely by limping. */
 const COMPLETE_FACTOR = 3;
+const OFFSUIT_COMBOS = 12;
 
 /**
  * Above 1 where this seat can lean on the players behind, and below 1 where it has more to lose than they do.
@@ -60,6 +70,10 @@ function shoveOrFold(spot: PreflopSpot): ClassWeights {
   return bestShoves(share);
 }
 
+/** Only pairs and suited hands are worth a limp behind another. */
+const speculative = (range: ClassWeights): ClassWeights =>
+  rangeFrom((index) => (comboCount(index) < OFFSUIT_COMBOS ? range[index] : 0));
+
 function raiseSize({ state, legal, entrants, behind, depth, traits }: PreflopSpot): number {
   const inPosition = hasPosition(state, [...entrants, ...behind]);
   const open = depth < SHALLOW_BB ? 2 : traits.openSize;
@@ -80,6 +94,8 @@ export function unraisedPolicy(spot: PreflopSpot): PreflopPolicy {
   }
   const share = openingShare(spot);
   const raising = bestOpeners(scaleOdds(share, isLimped ? OVER_LIMPERS_FACTOR : 1) * (1 - traits.limpShare));
-  const playing = bestOpeners(isInBlind ? scaleOdds(share, COMPLETE_FACTOR) : share);
+  const limping =
+    traits.limpShare > 0 ? bestOpeners(share) : isLimped ? speculative(bestOpeners(share)) : NO_HANDS;
+  const playing = isInBlind ? bestOpeners(scaleOdds(share, COMPLETE_FACTOR)) : limping;
   return policyFrom(raising, legal.canCheck ? ALL_HANDS : playing, raiseSize(spot));
 }
