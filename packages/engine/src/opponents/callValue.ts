@@ -5,8 +5,8 @@ import type { PreflopSpot } from "./preflopSpot";
 import { emptyRange, equitiesAgainst, rangeFrom } from "./ranges";
 import { lossWeight } from "./tableRead";
 
-/** The share of its equity that a plain offsuit hand gives up by folding after the flop, with deep stacks. */
-const EQUITY_LOST = { inPosition: 0.18, outOfPosition: 0.42 };
+/** The equity that a plain offsuit hand gives up by folding after the flop, with deep stacks. */
+const EQUITY_LOST = { inPosition: 0.08, outOfPosition: 0.16 };
 /** Extra equity wanted for each player who may yet raise, and for entering a raised pot without a blind's discount. */
 const MARGIN_PER_PLAYER_BEHIND = 0.017;
 const COLD_CALL_MARGIN = 0.035;
@@ -14,8 +14,8 @@ const COLD_CALL_MARGIN = 0.035;
 /** How much of that loss each class wins back by flopping sets, flush draws and straight draws. */
 const PLAYABILITY = rangeFrom((index) => {
   const { highRank, lowRank, suited } = classShape(index);
-  if (highRank === lowRank) return 0.12;
-  return (suited ? 0.11 : 0) + Math.max(0, 0.06 - 0.02 * (highRank - lowRank - 1));
+  if (highRank === lowRank) return 0.052;
+  return (suited ? 0.045 : 0) + Math.max(0, 0.024 - 0.008 * (highRank - lowRank - 1));
 });
 
 /** Each class's share of the pot against everyone who has entered it. A short all-in counts only for its part. */
@@ -52,8 +52,8 @@ export function callValues(spot: PreflopSpot): Float64Array {
   const equities = equitiesInPot(spot);
   const values = emptyRange();
   for (let index = 0; index < CLASS_COUNT; index++) {
-    const kept = 1 - (lost - PLAYABILITY[index]) * playAhead;
-    values[index] = (equities[index] * kept - needed) * (cost + pot);
+    const kept = equities[index] - (lost - PLAYABILITY[index]) * playAhead;
+    values[index] = (kept - needed) * (cost + pot);
   }
   return values;
 }

@@ -33,11 +33,11 @@ export function policyOf(line: Line, style: PlayStyle): PreflopPolicy {
 }
 
 /**
- * The hands with which solid play takes a step. A raise of a kind that it never makes is read as its other kind,
- * and a call that it never makes as somewhat more hands than it plays.
+ * The hands with which solid play takes a step. Where it never does, a small raise is read as the hands that it
+ * shoves, an outsized all-in as the better half of those that it plays, and a call as more than it plays.
  */
 function handsTaking({ type, allIn }: Step, { fold, call, raise, shove }: PreflopPolicy): ClassWeights {
-  const readings = type !== "raise" ? [call] : allIn ? [shove, raise] : [raise, shove];
+  const readings = type !== "raise" ? [call] : allIn ? [shove] : [raise, shove];
   const usual = readings.find((range) => rangeShare(range) > NEVER);
   if (usual) return usual;
   const playedShare = 1 - rangeShare(fold);

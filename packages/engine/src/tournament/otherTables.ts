@@ -2,9 +2,9 @@ import type { Stage } from "../betting";
 import { randomBelow, randomUnit, shuffleFront, type RandomSource } from "../cards";
 import { allInChance } from "./allInRate";
 
-/** A pot that ends without an all-in moves this share of the shorter stack, up to a few big blinds. */
+/** A pot that ends without an all-in moves this share of the shorter stack, up to a cap that grows with the table. */
 const SMALL_POT_SHARE = 1 / 3;
-const SMALL_POT_MOST_BB = 5;
+const smallPotCapBb = (seatCount: number): number => 3 + Math.floor(seatCount / 2);
 
 export interface TableConditions {
   tableMax: number;
@@ -39,7 +39,7 @@ function playTable(
   }
   const [first, second] = table;
   const blinds = Math.min(
-    SMALL_POT_MOST_BB,
+    smallPotCapBb(table.length),
     Math.floor((SMALL_POT_SHARE * shorterOf(first, second)) / bigBlind)
   );
   gamble(stacks, first, second, blinds * bigBlind, random);
