@@ -1,8 +1,8 @@
 import type { ErrorCode, FieldCodes, Reason } from "@trainer/shared/schemas";
 
 /** What can go wrong on the device's side of a call; the server's own codes are `ErrorCode`. */
-export const DEVICE_FAILURE_CODES = ["unreachable", "bad_reply", "storage_failed"] as const;
-export type FailureCode = ErrorCode | (typeof DEVICE_FAILURE_CODES)[number];
+type DeviceFailureCode = "unreachable" | "bad_reply" | "storage_failed";
+export type FailureCode = ErrorCode | DeviceFailureCode;
 
 export class RequestFailure extends Error {
   constructor(

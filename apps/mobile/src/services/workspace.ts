@@ -4,6 +4,7 @@ import type { SendRequest } from "../api/sendRequest";
 import { RecordStore } from "../storage/recordStore";
 import type { StoredValues } from "../storage/storedValues";
 import type { UserStore } from "../storage/userStore";
+import { type Signal, createSignal } from "../utilities/signal";
 import { AccountState, type KnownAccount, knownAccountIn } from "./account/accountState";
 import { type RecordWriter, recordWriter } from "./recordWriter";
 import { syncRound } from "./sync/syncRound";
@@ -19,10 +20,13 @@ export interface Workspace {
   writer: RecordWriter;
   values: StoredValues;
   sync: SyncScheduler;
+  /** True from the first sign-in on this device until its first sync ends, while lists only look empty. */
+  isFilling: Signal<boolean>;
 }
 
 interface WorkspaceParts {
   known: KnownAccount;
+  isNewHere: boolean;
   store: UserStore;
   values: StoredValues;
   request: SendRequest;
@@ -30,22 +34,20 @@ interface WorkspaceParts {
   newId: () => string;
 }
 
-export function openWorkspace({
-  known,
-  store,
-  values,
-  request,
-  deviceNow,
-  newId
-}: WorkspaceParts): Workspace {
+export function openWorkspace(parts: WorkspaceParts): Workspace {
+  const { known, isNewHere, store, values, request, deviceNow, newId } = parts;
   const account = new AccountState(known, knownAccountIn(values), deviceNow);
+  const isFilling = createSignal(isNewHere);
   const cursor = values("pullCursor", z.int());
   // Pulling from the beginning replaces a damaged copy with the server's.
   const records = new RecordStore(store, () => void cursor.set(null).then(() => sync.soon()));
   const sync: SyncScheduler = new SyncScheduler(() =>
-    // A plan runs out and the day turns even while the server is out of reach.
-    syncRound({ request, records, account, cursor }).finally(() => account.current())
+    syncRound({ request, records, account, cursor }).finally(() => {
+      isFilling.set(false);
+      // A plan runs out and the day turns even while the server is out of reach.
+      account.current();
+    })
   );
   const writer = recordWriter({ records, account, newId, onEdited: () => sync.soon() });
-  return { userId: known.account.id, store, request, account, records, writer, values, sync };
+  return { userId: known.account.id, store, request, account, records, writer, values, sync, isFilling };
 }

@@ -10,11 +10,14 @@ import { useSignal } from "../useSignal";
 
 /** A kind's live records. A record keeps its identity until it is edited, so rows can be memoized. */
 export function useRecords<Kind extends RecordKind>(kind: Kind): ListState<Kind> & { retry: () => void } {
-  const list = useWorkspace().records.list(kind);
+  const { records, isFilling } = useWorkspace();
+  const list = records.list(kind);
   // A failure shows in the list's status.
   const retry = useCallback(() => void list.load().catch(() => undefined), [list]);
   useEffect(retry, [retry]);
-  return { ...useSignal(list.state), retry };
+  const state = useSignal(list.state);
+  const isAwaited = useSignal(isFilling) && state.records.length === 0;
+  return { ...state, status: isAwaited ? "loading" : state.status, retry };
 }
 
 /** The records that a downgrade has left beyond the plan's limit. */

@@ -24,7 +24,10 @@ export function ProfileView({ onOpen }: ProfileViewProps) {
   const lock = <Badge icon="lock" tone="accentText" label={t("plans:name.Pro")} />;
 
   return (
-    <Screen inTabs title={t("common:tabs.profile")} subtitle={account.email}>
+    <Screen inTabs title={t("common:tabs.profile")}>
+      <AppText tone="muted" selectable>
+        {account.email}
+      </AppText>
       <PlanPanel onOpenPlans={() => onOpen("/plans")} />
       <CareerPanel />
       <Panel>

@@ -1,10 +1,10 @@
 import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Button, Column, EmptyState, Panel } from "@/components/kit";
+import { Button, EmptyState } from "@/components/kit";
 import { RecordsPending } from "@/components/records";
-import { ResultLines } from "@/components/sessions/ResultLines";
 import { SessionCard } from "@/components/sessions/SessionCard";
+import { TotalsPanel } from "@/components/sessions/TotalsPanel";
 import type { SessionList } from "@/hooks/sessions/useSessionList";
 import { Screen } from "@/layout";
 import { space } from "@/theme";
@@ -16,18 +16,6 @@ interface SessionListViewProps extends SessionList {
 
 export function SessionListView({ rows, totals, status, retry, onAdd, onOpen }: SessionListViewProps) {
   const { t } = useTranslation(["sessions", "common"]);
-  const heading = (
-    <Column gap="sm" style={{ paddingBottom: space.md }}>
-      {totals.map(({ currency, sessions, ...result }) => (
-        <Panel key={currency} title={t("totals.title", { count: sessions, currency })}>
-          <ResultLines result={result} currency={currency} />
-        </Panel>
-      ))}
-      <AppText variant="tiny" tone="muted">
-        {t("recordOnly")}
-      </AppText>
-    </Column>
-  );
 
   return (
     <Screen
@@ -45,7 +33,7 @@ export function SessionListView({ rows, totals, status, retry, onAdd, onOpen }: 
           data={rows}
           keyExtractor={({ session }) => session.id}
           renderItem={({ item }) => <SessionCard {...item} onPress={() => onOpen(item.session.id)} />}
-          ListHeaderComponent={heading}
+          ListHeaderComponent={<TotalsPanel totals={totals} />}
           // Otherwise a session added at the top arrives out of sight.
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: space.lg }}

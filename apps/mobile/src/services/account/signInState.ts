@@ -75,7 +75,15 @@ export class SignInState {
     if (known !== stored) await knownAccountIn(values).set(known);
 
     const request = signedInClient({ userId, send, vault, onEnded: (ending) => this.end(workspace, ending) });
-    const workspace = openWorkspace({ known, store, values, request, deviceNow, newId });
+    const workspace = openWorkspace({
+      known,
+      isNewHere: stored === null,
+      store,
+      values,
+      request,
+      deviceNow,
+      newId
+    });
     return workspace;
   }
 
