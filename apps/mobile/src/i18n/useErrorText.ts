@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 
 import { LIMITS } from "@trainer/shared/schemas";
 
-import type { ENGLISH_CATALOG } from "./catalogs/english";
+import type { errors } from "./catalogs/english";
 
-export type WordedError = keyof (typeof ENGLISH_CATALOG)["errors"]["codes"];
+export type WordedError = keyof typeof errors.codes;
 
 /** Puts an error, field or refusal code into words. */
 export function useErrorText(): (code: WordedError) => string {

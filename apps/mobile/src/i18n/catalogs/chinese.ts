@@ -1,45 +1,21 @@
-import account from "../locales/zh-Hans/account.json";
-import amounts from "../locales/zh-Hans/amounts.json";
-import coach from "../locales/zh-Hans/coach.json";
-import common from "../locales/zh-Hans/common.json";
-import editor from "../locales/zh-Hans/editor.json";
-import errors from "../locales/zh-Hans/errors.json";
-import glossary from "../locales/zh-Hans/glossary.json";
-import hands from "../locales/zh-Hans/hands.json";
-import icm from "../locales/zh-Hans/icm.json";
-import language from "../locales/zh-Hans/language.json";
-import plans from "../locales/zh-Hans/plans.json";
-import poker from "../locales/zh-Hans/poker.json";
-import profile from "../locales/zh-Hans/profile.json";
-import ranges from "../locales/zh-Hans/ranges.json";
-import replay from "../locales/zh-Hans/replay.json";
-import sessions from "../locales/zh-Hans/sessions.json";
-import stats from "../locales/zh-Hans/stats.json";
-import study from "../locales/zh-Hans/study.json";
-import sync from "../locales/zh-Hans/sync.json";
-import table from "../locales/zh-Hans/table.json";
-import train from "../locales/zh-Hans/train.json";
-
-export const CHINESE_CATALOG = {
-  account,
-  amounts,
-  coach,
-  common,
-  editor,
-  errors,
-  glossary,
-  hands,
-  icm,
-  language,
-  plans,
-  poker,
-  profile,
-  ranges,
-  replay,
-  sessions,
-  stats,
-  study,
-  sync,
-  table,
-  train
-};
+export { default as account } from "../locales/zh-Hans/account.json";
+export { default as amounts } from "../locales/zh-Hans/amounts.json";
+export { default as coach } from "../locales/zh-Hans/coach.json";
+export { default as common } from "../locales/zh-Hans/common.json";
+export { default as editor } from "../locales/zh-Hans/editor.json";
+export { default as errors } from "../locales/zh-Hans/errors.json";
+export { default as glossary } from "../locales/zh-Hans/glossary.json";
+export { default as hands } from "../locales/zh-Hans/hands.json";
+export { default as icm } from "../locales/zh-Hans/icm.json";
+export { default as language } from "../locales/zh-Hans/language.json";
+export { default as plans } from "../locales/zh-Hans/plans.json";
+export { default as poker } from "../locales/zh-Hans/poker.json";
+export { default as profile } from "../locales/zh-Hans/profile.json";
+export { default as ranges } from "../locales/zh-Hans/ranges.json";
+export { default as replay } from "../locales/zh-Hans/replay.json";
+export { default as sessions } from "../locales/zh-Hans/sessions.json";
+export { default as stats } from "../locales/zh-Hans/stats.json";
+export { default as study } from "../locales/zh-Hans/study.json";
+export { default as sync } from "../locales/zh-Hans/sync.json";
+export { default as table } from "../locales/zh-Hans/table.json";
+export { default as train } from "../locales/zh-Hans/train.json";

@@ -1,9 +1,9 @@
 import type { ResourceLanguage } from "i18next";
 
 import type { Language } from "../languages";
-import { CHINESE_CATALOG } from "./chinese";
-import { ENGLISH_CATALOG } from "./english";
-import { SPANISH_CATALOG } from "./spanish";
+import * as CHINESE_CATALOG from "./chinese";
+import * as ENGLISH_CATALOG from "./english";
+import * as SPANISH_CATALOG from "./spanish";
 
 declare module "i18next" {
   // The English catalog types every key, so a wrong one fails to compile.
@@ -14,7 +14,7 @@ declare module "i18next" {
 }
 
 export const CATALOGS: Record<Language, ResourceLanguage> = {
-  en: ENGLISH_CATALOG,
-  "zh-Hans": CHINESE_CATALOG,
-  es: SPANISH_CATALOG
+  en: { ...ENGLISH_CATALOG },
+  "zh-Hans": { ...CHINESE_CATALOG },
+  es: { ...SPANISH_CATALOG }
 };

@@ -1,45 +1,21 @@
-import account from "../locales/es/account.json";
-import amounts from "../locales/es/amounts.json";
-import coach from "../locales/es/coach.json";
-import common from "../locales/es/common.json";
-import editor from "../locales/es/editor.json";
-import errors from "../locales/es/errors.json";
-import glossary from "../locales/es/glossary.json";
-import hands from "../locales/es/hands.json";
-import icm from "../locales/es/icm.json";
-import language from "../locales/es/language.json";
-import plans from "../locales/es/plans.json";
-import poker from "../locales/es/poker.json";
-import profile from "../locales/es/profile.json";
-import ranges from "../locales/es/ranges.json";
-import replay from "../locales/es/replay.json";
-import sessions from "../locales/es/sessions.json";
-import stats from "../locales/es/stats.json";
-import study from "../locales/es/study.json";
-import sync from "../locales/es/sync.json";
-import table from "../locales/es/table.json";
-import train from "../locales/es/train.json";
-
-export const SPANISH_CATALOG = {
-  account,
-  amounts,
-  coach,
-  common,
-  editor,
-  errors,
-  glossary,
-  hands,
-  icm,
-  language,
-  plans,
-  poker,
-  profile,
-  ranges,
-  replay,
-  sessions,
-  stats,
-  study,
-  sync,
-  table,
-  train
-};
+export { default as account } from "../locales/es/account.json";
+export { default as amounts } from "../locales/es/amounts.json";
+export { default as coach } from "../locales/es/coach.json";
+export { default as common } from "../locales/es/common.json";
+export { default as editor } from "../locales/es/editor.json";
+export { default as errors } from "../locales/es/errors.json";
+export { default as glossary } from "../locales/es/glossary.json";
+export { default as hands } from "../locales/es/hands.json";
+export { default as icm } from "../locales/es/icm.json";
+export { default as language } from "../locales/es/language.json";
+export { default as plans } from "../locales/es/plans.json";
+export { default as poker } from "../locales/es/poker.json";
+export { default as profile } from "../locales/es/profile.json";
+export { default as ranges } from "../locales/es/ranges.json";
+export { default as replay } from "../locales/es/replay.json";
+export { default as sessions } from "../locales/es/sessions.json";
+export { default as stats } from "../locales/es/stats.json";
+export { default as study } from "../locales/es/study.json";
+export { default as sync } from "../locales/es/sync.json";
+export { default as table } from "../locales/es/table.json";
+export { default as train } from "../locales/es/train.json";
