@@ -10,7 +10,7 @@ const VALUE_RAISE_EQUITY: Record<Street, number> = { preflop: 0, flop: 0.74, tur
 /** With little left behind, a hand that is probably best gets the chips in before more cards come. */
 const SHALLOW_DISCOUNT = 0.13;
 /** A bluff-catcher needs this share of the usual equity, or the bettor could profit with any two cards. */
-const BLUFF_CATCHER_EQUITY = 0.4;
+const BLUFF_CATCHER_EQUITY = 0.55;
 
 function wantsToRaise(
   { line: { state }, traits, rivals, strength, outs, chance }: PostflopSpot,
@@ -54,7 +54,8 @@ function wantsToCall(spot: PostflopSpot): boolean {
   const price = cost / (cost + pot);
   const needed = price + traits.callMargin * Math.min(1, 4 * price);
   if (equity * equityKept(spot) >= needed) return true;
-  if (state.street === "flop" || rivals.length > 1 || equity < BLUFF_CATCHER_EQUITY * needed) return false;
+  const mayBeBluff = state.street !== "flop" && rivals.length === 1 && state.raiseCount === 1;
+  if (!mayBeBluff || equity < BLUFF_CATCHER_EQUITY * needed) return false;
   // Folding more of a range than this would pay for any bluff. On the turn, draws make up some of the calls.
   const mostFolded = needed / (1 - needed) + (state.street === "turn" ? 0.2 : 0.06);
   return placeInOwnRange(spot) >= mostFolded;
