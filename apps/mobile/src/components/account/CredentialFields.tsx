@@ -21,7 +21,7 @@ export function CredentialFields({ form }: { form: CredentialsForm }) {
         autoComplete="email"
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="next"
+        returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={form.focusPassword}
       />
@@ -34,7 +34,7 @@ export function CredentialFields({ form }: { form: CredentialsForm }) {
         autoComplete={isNew ? "new-password" : "current-password"}
         autoCapitalize="none"
         autoCorrect={false}
-        enterKeyHint="go"
+        returnKeyType="go"
         onSubmitEditing={form.submit}
         trailing={
           <IconButton

@@ -1,19 +1,31 @@
-import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
+import type { ErrorEvent, Exception } from "@sentry/react-native";
 
-/** Only a bundle is code. Any other "file" is a page's address, or a line of a message that looks like a frame. */
-const BUNDLE = /^[\w.:/@-]+\.(js|bundle|jsbundle)$/;
+/** Any other "file" is a page's address, which can hold a query. */
+const BUNDLE = /^[\w.:/-]+\.(js|bundle|jsbundle)$/;
 
-function scrubFrame({ filename, function: name, lineno, colno, in_app }: StackFrame): StackFrame[] {
-  return BUNDLE.test(filename ?? "") ? [{ filename, function: name, lineno, colno, in_app }] : [];
-}
-
-function scrubException({ type = "Error", mechanism, stacktrace }: Exception): Exception {
+function scrubException({
+  type = "Error",
+  value: message = "",
+  mechanism,
+  stacktrace
+}: Exception): Exception {
+  // A stack begins with the message, and the SDK takes any line of it that looks like a frame for one.
+  const unlessQuoted = (text: string | undefined) => (text && !message.includes(text) ? text : undefined);
+  const frames = stacktrace?.frames
+    ?.filter(({ filename = "" }) => BUNDLE.test(filename))
+    .map(({ filename, function: name, lineno, colno, in_app }) => ({
+      filename: unlessQuoted(filename),
+      function: unlessQuoted(name),
+      lineno,
+      colno,
+      in_app
+    }));
   return {
     type,
     // A message can quote whatever the code was handling, so none is sent.
     value: type,
     mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
-    stacktrace: { frames: stacktrace?.frames?.flatMap(scrubFrame) }
+    stacktrace: { frames }
   };
 }
 
