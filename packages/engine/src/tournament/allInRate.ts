@@ -4,18 +4,18 @@ import { MAX_SEATS, MIN_SEATS, type Stage } from "../betting";
 
 /** The shortest stack's rate in the middle stage at each depth, in big blinds. Between depths it is a straight line. */
 const DEPTHS = [1, 2, 4, 8, 14, 17, 30, 60];
-const FULL_TABLE_RATES = [2, 0.97, 0.32, 0.132, 0.077, 0.036, 0.018, 0.005];
-const TWO_SEAT_RATES = [1.9, 1.6, 0.8, 0.456, 0.227, 0.054, 0.018, 0.004];
+const FULL_TABLE_RATES = [2.2, 0.96, 0.315, 0.145, 0.074, 0.045, 0.026, 0.009];
+const TWO_SEAT_RATES = [1.9, 1.4, 0.83, 0.445, 0.25, 0.08, 0.029, 0.007];
 
 /** At a smaller table each player pays the blinds, and meets a wide range, more often. */
-const SEAT_COUNT_POWER = 0.76;
+const SEAT_COUNT_POWER = 0.65;
 
 /** Pay jumps make players avoid all-ins. From the final table on, there is no other table. */
 const STAGE_FACTORS: Partial<Record<Stage, number>> = {
-  LateReg: 1.19,
-  Bubble: 0.67,
-  HandForHand: 0.39,
-  ITM: 0.69
+  LateReg: 1.21,
+  Bubble: 0.68,
+  HandForHand: 0.42,
+  ITM: 0.76
 };
 
 function rateAtDepth(rates: number[], depthBb: number): number {

@@ -46,7 +46,7 @@ export const PRESETS: Preset[] = [
     fieldSize: 64,
     lateEntrants: 8,
     startStack: 10_000,
-    levelHands: 11,
+    levelHands: 12,
     payoutPct: [29, 19, 13, 10, 7.5, 6, 5, 4, 3.5, 3]
   }),
   turbo("6-max", {
