@@ -38,12 +38,17 @@ export async function readEntries<Value>(
   const keys = await store.keys(prefix);
   const values: Value[] = [];
   let damaged = 0;
-  for (let start = 0; start < keys.length; start += ENTRIES_PER_READ) {
-    for (const text of await store.read(keys.slice(start, start + ENTRIES_PER_READ))) {
+  const readFrom = (start: number) => store.read(keys.slice(start, start + ENTRIES_PER_READ));
+  let texts = await readFrom(0);
+  for (let start = ENTRIES_PER_READ; texts.length > 0; start += ENTRIES_PER_READ) {
+    // The device fetches the next entries while these are checked.
+    const next = readFrom(start);
+    for (const text of texts) {
       const value = parseStored(text, schema);
       if (value !== null) values.push(value);
       else if (text !== null) damaged += 1;
     }
+    texts = await next;
   }
   return { values, damaged };
 }
