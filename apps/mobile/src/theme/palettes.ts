@@ -18,6 +18,9 @@ const dark = {
   rail: "#334155",
   cardFace: "#f8fafc",
   cardBack: "#3b5278",
+  cardEdge: "#94a3b8",
+  feltLine: "#24545c",
+  gridCell: "#1e293b",
   spades: "#0f172a",
   hearts: "#c81e1e",
   diamonds: "#1d4ed8",
@@ -44,6 +47,8 @@ const light: Palette = {
   danger: "#b91c1c",
   felt: "#cfe8dc",
   rail: "#94a3b8",
+  feltLine: "#a9d0bd",
+  gridCell: "#eef2f7",
   cardFace: "#ffffff"
 };
 

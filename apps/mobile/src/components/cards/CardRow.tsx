@@ -1,0 +1,21 @@
+import type { CardText } from "@trainer/engine/cards";
+import { View } from "react-native";
+
+import { PlayingCard } from "./PlayingCard";
+
+interface CardRowProps {
+  /** A null card is face down. */
+  cards: readonly (CardText | null)[];
+  cardWidth?: number;
+  cardHeight?: number;
+}
+
+export function CardRow({ cards, cardWidth = 28, cardHeight }: CardRowProps) {
+  return (
+    <View style={{ flexDirection: "row", gap: cardWidth * 0.08 }}>
+      {cards.map((card, index) => (
+        <PlayingCard key={index} card={card} width={cardWidth} height={cardHeight} />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,2 @@
+export { PokerTable } from "./PokerTable";
+export type { TableUnit } from "./useTableAmounts";
