@@ -4,7 +4,7 @@ import { type Signal, createSignal } from "../utilities/signal";
 import type { KeyValueStore } from "./keyValueStore";
 import { QUEUED, type QueuedEdit, pathOfEdit, queuedEditSchema, readEntries } from "./recordEntries";
 
-export interface QueueState {
+interface QueueState {
   /** By the record's path. A record waits with its latest edit only. */
   edits: ReadonlyMap<string, QueuedEdit>;
   damaged: number;

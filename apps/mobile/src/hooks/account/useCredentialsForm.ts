@@ -7,7 +7,7 @@ import { type FailureCode, RequestFailure, failureCodeOf } from "@/api/requestFa
 import { useLanguage } from "@/i18n";
 import { thisDevice } from "@/services/account/thisDevice";
 
-export type EntryMode = "signIn" | "signUp";
+type EntryMode = "signIn" | "signUp";
 
 export interface CredentialsForm {
   mode: EntryMode;

@@ -10,7 +10,7 @@ import { useSignal } from "../useSignal";
 
 export type BillingOutcome = Awaited<ReturnType<Billing["purchase" | "restore" | "stopRenewal"]>>;
 
-export interface Checkout {
+interface Checkout {
   plan: PaidPlan;
   answer: (agreed: boolean) => void;
 }

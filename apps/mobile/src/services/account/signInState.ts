@@ -19,7 +19,7 @@ export interface Device {
   newId: () => string;
 }
 
-export type SignInStatus =
+type SignInStatus =
   | { kind: "starting" }
   | { kind: "signedOut"; ending: SignInEnding | null }
   | { kind: "signedIn"; workspace: Workspace };

@@ -7,7 +7,7 @@ const FIRST_RETRY_MS = 2_000;
 /** The pause between rounds when nothing happens, and the longest wait after a failure. */
 const IDLE_MS = 60_000;
 
-export interface SyncState {
+interface SyncState {
   isRunning: boolean;
   /** Why the last round stopped, if it did not finish. */
   failure: FailureCode | null;
