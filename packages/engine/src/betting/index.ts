@@ -6,7 +6,7 @@ export { ACTION_FAULTS, legalMoves, moveFault, type ActionFault, type LegalMoves
 export { actionFault, bettingAfter, setupOf, toHandAction, toMove, tryAction } from "./loggedActions";
 export { applyMove, startBetting } from "./play";
 export { potOdds, type PotOdds } from "./potOdds";
-export type { PotResult } from "./potResults";
+export { isSameGroup, type PotResult } from "./potResults";
 export { potsOf, settle, type Award } from "./pots";
 export { refitHand } from "./refitHand";
 export { replayHand, type HandReplay } from "./replayHand";

@@ -26,6 +26,8 @@ export const ICON_PATHS = {
   skipBack: "M6 5v14M18 5l-8 7l8 7",
   skipForward: "M18 5v14M6 5l8 7l-8 7",
   fast: "M5 6l6 6l-6 6M13 6l6 6l-6 6",
+  backspace: "M9 5h11a1 1 0 0 1 1 1v12a1 1 0 0 1-1 1H9l-6-7ZM12 9.5l5 5M17 9.5l-5 5",
+  keyboard: "M3 6h18v12H3ZM7 10h.1M10.5 10h.1M14 10h.1M17.5 10h.1M8 14.5h8",
   undo: "M9 5L4 10l5 5M4 10h11a5 5 0 0 1 0 10h-3",
   edit: "M4 20l1-5L16 4l4 4L9 19ZM14 6l4 4",
   trash: "M4 7h16M9 7V4h6v3M6 7l1 13h10l1-13",

@@ -1,11 +1,13 @@
 import {
   bettingAfter,
+  bigBlindSeat,
   legalMoves,
   NOBODY,
   refitHand,
   toHandAction,
   tryAction,
-  type HandAction
+  type HandAction,
+  type Street
 } from "@trainer/engine/betting";
 
 import type { Play } from "./handDraft";
@@ -24,8 +26,11 @@ function splice(play: Play, index: number, count: number, added: HandAction[], o
  */
 export function enterActions(play: Play, index: number, entered: HandAction[]): Play {
   const standing = play.actions.at(index);
-  const corrects = entered.length === 1 && standing?.seat === entered[0].seat && standing.street === entered[0].street;
-  return corrects ? splice(play, index, 1, entered, play.origins[index]) : splice(play, index, 0, entered, null);
+  const corrects =
+    entered.length === 1 && standing?.seat === entered[0].seat && standing.street === entered[0].street;
+  return corrects
+    ? splice(play, index, 1, entered, play.origins[index])
+    : splice(play, index, 0, entered, null);
 }
 
 export const removeActions = (play: Play, index: number, count: number): Play =>
@@ -57,4 +62,12 @@ export function passesToEndOfStreet(play: Play): HandAction[] {
     tryAction(state, pass);
   }
   return passes;
+}
+
+/** The seats that had not folded when a street began, in the order in which they act on it. */
+export function seatsOnStreet({ stacks, button, actions }: Play, street: Street): number[] {
+  const first = (street === "preflop" ? bigBlindSeat(button, stacks.length) : button) + 1;
+  const foldedBefore = (seat: number): boolean =>
+    actions.some((action) => action.seat === seat && action.type === "fold" && action.street !== street);
+  return stacks.map((_, turn) => (first + turn) % stacks.length).filter((seat) => !foldedBefore(seat));
 }

@@ -42,7 +42,8 @@ function convertPlay(play: Play, convert: Convert): Play {
     stacks: play.stacks.map(({ seat, chips }) => ({ seat, chips: unlessEmpty(chips, convert) })),
     actions: play.actions.map((action) => ({ ...action, amount: convert(action.amount) }))
   };
-  for (const name of ["smallBlind", "bigBlind", "ante", "straddle"] as const) converted[name] = convert(play[name]);
+  for (const name of ["smallBlind", "bigBlind", "ante", "straddle"] as const)
+    converted[name] = convert(play[name]);
   return converted;
 }
 
@@ -62,6 +63,9 @@ export function withSource(content: DraftContent, source: HandSource): DraftCont
     allFit &&= Number.isInteger(converted) && converted <= LIMITS.chips;
     return converted;
   };
-  const rescaled = { fields: convertFields(fields, convert), play: content.play && convertPlay(content.play, convert) };
+  const rescaled = {
+    fields: convertFields(fields, convert),
+    play: content.play && convertPlay(content.play, convert)
+  };
   return { ...content, ...(allFit ? rescaled : { fields }) };
 }

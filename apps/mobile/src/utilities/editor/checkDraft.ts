@@ -32,7 +32,11 @@ function draftCardFault(cards: DraftCards, play: Play | null): DraftFault | null
 }
 
 /** The first thing in the cards or the betting that keeps the hand from being saved. */
-export function draftFault(cards: DraftCards, play: Play | null, replay: HandReplay | null): DraftFault | null {
+export function draftFault(
+  cards: DraftCards,
+  play: Play | null,
+  replay: HandReplay | null
+): DraftFault | null {
   const cardFault = draftCardFault(cards, play);
   if (cardFault !== null || play === null || replay === null) return cardFault;
   const { actions } = play;

@@ -5,6 +5,7 @@ import { isDealtByApp, type EditorStep, type HandFields } from "./handDraft";
 import { readPayouts } from "./payoutLines";
 import { forcedBetsOf, heroPositionOf, stackAt, tableOf } from "./tableOfFields";
 import { readTags } from "./tagList";
+import { readPlayersLeft } from "./tournamentOfFields";
 
 export type FieldName = Exclude<keyof HandFields, "stacks"> | `stacks.${Position}`;
 export type FieldFaultCode =
@@ -47,7 +48,11 @@ function blindChecks(fields: HandFields): Check[] {
 function tournamentChecks(fields: HandFields, locale: string): Check[] {
   if (fields.source === "Cash" || isDealtByApp(fields.source)) return [];
   return [
-    ["playersLeft", "badPlayersLeft", isWithin(fields.playersLeft, fields.seatCount, LIMITS.players)],
+    [
+      "playersLeft",
+      "badPlayersLeft",
+      isWithin(readPlayersLeft(fields.playersLeft, locale), fields.seatCount, LIMITS.players)
+    ],
     ["averageStack", "badAverage", isWithin(fields.averageStack, 1)],
     ["payouts", "badPayouts", readPayouts(fields.payouts, locale).ok]
   ];

@@ -24,7 +24,7 @@ const fieldsSchema = z.object({
   straddle: amountSchema,
   rake: amountSchema,
   stage: z.enum(STAGES).nullable(),
-  playersLeft: amountSchema,
+  playersLeft: z.string(),
   averageStack: amountSchema,
   payouts: z.string(),
   heroPosition: z.enum(POSITIONS).nullable(),

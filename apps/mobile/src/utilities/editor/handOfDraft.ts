@@ -1,12 +1,12 @@
-import { replayHand, type HandLog, type TournamentContext } from "@trainer/engine/betting";
+import { replayHand, type HandLog } from "@trainer/engine/betting";
 import type { DecisionMark, RecordDraft } from "@trainer/shared/schemas";
 
 import { calendarDateOf, noonOf } from "../calendarDate";
 import { playedPart } from "./checkDraft";
 import { isDealtByApp, type HandFields, type Play } from "./handDraft";
-import { readPayouts } from "./payoutLines";
 import { positionIn } from "./tableOfFields";
 import { readTags } from "./tagList";
+import { tournamentOf } from "./tournamentOfFields";
 
 type Hand = RecordDraft<"hand">;
 
@@ -15,15 +15,6 @@ interface SaveContext {
   stored: Hand | null;
   locale: string;
   now: Date;
-}
-
-function tournamentOf(fields: HandFields, { stored, locale }: SaveContext): TournamentContext | null {
-  if (isDealtByApp(fields.source)) return stored?.tournament ?? null;
-  const { stage, playersLeft, averageStack } = fields;
-  const reading = readPayouts(fields.payouts, locale);
-  const payouts = reading.ok ? reading.payouts : [];
-  const isEmpty = stage === null && playersLeft === null && averageStack === null && payouts.length === 0;
-  return fields.source === "Cash" || isEmpty ? null : { stage, playersLeft, averageStack, payouts, otherStacks: null };
 }
 
 function playedAtOf(date: string, { stored, now }: SaveContext): string {
@@ -60,7 +51,9 @@ export function handOfDraft(fields: HandFields, play: Play, context: SaveContext
   return {
     ...log,
     pickedWinners: log.pickedWinners.some((seats) => seats.length > 0) ? log.pickedWinners : [],
-    tournament: tournamentOf(fields, context),
+    tournament: isDealtByApp(fields.source)
+      ? (stored?.tournament ?? null)
+      : tournamentOf(fields, context.locale),
     source: fields.source,
     sessionId: fields.sessionId,
     playedAt: playedAtOf(fields.date, context),
@@ -74,6 +67,8 @@ export function handOfDraft(fields: HandFields, play: Play, context: SaveContext
     reviewed: stored?.reviewed ?? false,
     decisions: stored ? movedMarks(play, stored) : [],
     allInVerdicts:
-      stored?.allInVerdicts.filter(({ actionIndex }) => spotOf(stored, actionIndex) === spotOf(log, actionIndex)) ?? []
+      stored?.allInVerdicts.filter(
+        ({ actionIndex }) => spotOf(stored, actionIndex) === spotOf(log, actionIndex)
+      ) ?? []
   };
 }

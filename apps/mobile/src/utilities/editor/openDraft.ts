@@ -28,7 +28,7 @@ function blankFields(now: Date, currency: string): HandFields {
     straddle: null,
     rake: null,
     stage: null,
-    playersLeft: null,
+    playersLeft: "",
     averageStack: null,
     payouts: "",
     heroPosition: null,
@@ -56,7 +56,7 @@ function gameFieldsOf(hand: Hand, currency: string): Partial<HandFields> {
     ante: anteType === "none" || (anteType === "bigBlind" && ante === bigBlind) ? null : ante,
     straddle: hand.straddle || null,
     stage: tournament?.stage ?? null,
-    playersLeft: tournament?.playersLeft ?? null,
+    playersLeft: String(tournament?.playersLeft ?? ""),
     averageStack: tournament?.averageStack ?? null,
     payouts: writePayouts(tournament?.payouts ?? [])
   };
@@ -74,7 +74,9 @@ export function draftOfHand(hand: Hand, currency: string): EditorDraft {
       heroPosition: hand.heroPosition,
       heroStack: stackIn(hand.heroSeat),
       stacks: stacksBy((position) =>
-        position === hand.heroPosition ? null : stackIn(seatOfPosition(position, hand.button, hand.stacks.length))
+        position === hand.heroPosition
+          ? null
+          : stackIn(seatOfPosition(position, hand.button, hand.stacks.length))
       ),
       tags: writeTags(hand.tags)
     },

@@ -8,7 +8,10 @@ export type PayoutsReading = { ok: true; payouts: number[] } | { ok: false; code
 
 const ORDINAL = "(?:st|nd|rd|th|\\.?[ºo°]|名)";
 /** "4-6: 200", "1st 5,000", "1. 5000" or "第2名 3000". A bare number and a space could be "5 000". */
-const PLACES = new RegExp(`^第? ?(\\d+)(?:${ORDINAL}? ?[-–~] ?(\\d+))?(?:${ORDINAL}? ?[:=)]|${ORDINAL}|\\. ) ?`, "i");
+const PLACES = new RegExp(
+  `^第? ?(\\d+)(?:${ORDINAL}? ?[-–~] ?(\\d+))?(?:${ORDINAL}? ?[:=)]|${ORDINAL}|\\. ) ?`,
+  "i"
+);
 const PLACE_RANGE = /^(\d+) ?[-–~] ?(\d+) /;
 
 /** One prize a line, first place first. A line may name its place, or a run of places that are paid alike. */

@@ -22,3 +22,12 @@ export function toggleTag(typed: string, tag: string): string {
   const tags = readTags(typed);
   return writeTags(hasTag(tags, tag) ? tags.filter((other) => !isSameTag(tag, other)) : [...tags, tag]);
 }
+
+const RECENT_HANDS = 200;
+const SUGGESTIONS = 8;
+
+/** `hands` come latest first. */
+export function recentTags(hands: readonly { tags: string[] }[]): string[] {
+  const tags = hands.slice(0, RECENT_HANDS).flatMap((hand) => hand.tags);
+  return readTags(writeTags(tags)).slice(0, SUGGESTIONS);
+}

@@ -1,0 +1,28 @@
+import type { ComponentProps } from "react";
+import { useController, type FieldPathByValue } from "react-hook-form";
+
+import { AmountField, type AmountUnit } from "@/components/amounts/AmountField";
+import { Column } from "@/components/kit";
+import { useFieldFaultText } from "@/hooks/editor/useFaultText";
+import type { FieldsControl } from "@/hooks/editor/useFieldsForm";
+import type { HandFields } from "@/utilities/editor/handDraft";
+
+interface FormAmountFieldProps extends Pick<
+  ComponentProps<typeof AmountField>,
+  "label" | "hint" | "placeholder" | "bigBlind"
+> {
+  control: FieldsControl;
+  name: FieldPathByValue<HandFields, number | null>;
+  unit: AmountUnit;
+}
+
+/** Two share a row, and one alone takes all of it. */
+export function FormAmountField({ control, name, unit, ...rest }: FormAmountFieldProps) {
+  const faultText = useFieldFaultText();
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <Column style={{ flexBasis: "40%", flexGrow: 1 }}>
+      <AmountField {...field} {...unit} {...rest} error={faultText(fieldState.error)} />
+    </Column>
+  );
+}
