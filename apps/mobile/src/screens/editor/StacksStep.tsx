@@ -38,7 +38,7 @@ export function StacksStep(props: StepProps) {
       <AppText variant="small" tone="muted">
         {t("stacks.hint")}
       </AppText>
-      <Choices
+      <Choices<HandFields["stackUnit"]>
         label={t("stacks.unit")}
         options={[
           { value: "chips", label: unit.kind === "cents" ? unit.currency : t("stacks.chips") },

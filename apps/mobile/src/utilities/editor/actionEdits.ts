@@ -4,6 +4,7 @@ import {
   legalMoves,
   NOBODY,
   refitHand,
+  STREETS,
   toHandAction,
   tryAction,
   type HandAction,
@@ -68,6 +69,11 @@ export function passesToEndOfStreet(play: Play): HandAction[] {
 export function seatsOnStreet({ stacks, button, actions }: Play, street: Street): number[] {
   const first = (street === "preflop" ? bigBlindSeat(button, stacks.length) : button) + 1;
   const foldedBefore = (seat: number): boolean =>
-    actions.some((action) => action.seat === seat && action.type === "fold" && action.street !== street);
+    actions.some(
+      (action) =>
+        action.seat === seat &&
+        action.type === "fold" &&
+        STREETS.indexOf(action.street) < STREETS.indexOf(street)
+    );
   return stacks.map((_, turn) => (first + turn) % stacks.length).filter((seat) => !foldedBefore(seat));
 }
