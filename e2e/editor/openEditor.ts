@@ -16,7 +16,7 @@ export const EARLIER_HAND: RecordDraft<"hand"> = {
       ante: 1000,
       anteType: "bigBlind",
       hands: ["QsJs"],
-      board: "Js7d2c",
+      board: "Jh7d2c",
       actions: "fold, fold, fold, fold, fold, fold, raise 2200, fold, call, check, bet 3000, fold"
     })
   ),

@@ -58,7 +58,7 @@ export const tour: Tour = async (guide) => {
   await tap("poker:action.call");
   await see("editor:slot.turn");
   await checkpoint("run-out");
-  await typeCards("9d 4h");
+  await tap("editor:winner.boardForgotten");
   await see("editor:winner.whoWon");
   await checkpoint("winner");
   await tap("editor:winner.split");

@@ -12,6 +12,7 @@ export { refitHand } from "./refitHand";
 export { replayHand, type HandReplay } from "./replayHand";
 export type { HandNeed } from "./replaySteps";
 export * from "./seats";
+export { groupsOf } from "./showdown";
 export { sizePresets, type SizePreset } from "./sizePresets";
 export { NOBODY, type BettingState } from "./state";
 export { validateHand, type HandValidation } from "./validateHand";

@@ -10,7 +10,7 @@ import { emptyTable, type BettingState } from "./state";
 import { STREETS } from "./vocabulary";
 
 export interface HandReplay {
-  /** Never empty. More actions or board cards only add frames at the end. */
+  /** Never empty. Until a winner is picked, more actions or board cards only add frames at the end. */
   frames: TableFrame[];
   next: HandNeed;
   /** For each street dealt, run-outs too, after any uncalled bet has gone back and before rake. */

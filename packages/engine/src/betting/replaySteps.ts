@@ -6,7 +6,7 @@ import { actionFault, learnStack, setupOf, toMove } from "./loggedActions";
 import { decidePots, type PotResult } from "./potResults";
 import { potsOf } from "./pots";
 import { NEXT_STREET, openNextStreet, passTurn, placeMove, returnUncalled } from "./rounds";
-import { readShowdown, type Showdown } from "./showdown";
+import { readShowdown, UNSEEN_SHOWDOWN, type Showdown } from "./showdown";
 import { NOBODY, type BettingState } from "./state";
 import { BOARD_SIZES, type Street } from "./vocabulary";
 
@@ -104,23 +104,29 @@ function showHands({ log, state, record }: Playback, showdown: Showdown | null):
   }
 }
 
-/** With no betting left before the river, hands turn up first and the rest of the board follows. */
+/**
+ * With no betting left before the river, hands turn up first and the rest of the board follows. A log that
+ * names the winner may stop short of the river.
+ */
 export function playRunOut(playback: Playback): HandNeed | null {
-  const { state } = playback;
+  const { log, state } = playback;
   if (state.liveCount < 2 || state.street === "river") return null;
   showHands(playback, null);
   for (let street = NEXT_STREET[state.street]; street !== null; street = NEXT_STREET[street]) {
     const missingCards = dealStreet(playback, street);
-    if (missingCards) return missingCards;
+    if (missingCards) return log.pickedWinners[0]?.length ? null : missingCards;
   }
   return null;
 }
+
+const showdownOf = (log: HandLog, live: number[]): Showdown =>
+  log.board.length < BOARD_SIZES.river ? UNSEEN_SHOWDOWN : readShowdown(log, live);
 
 /** Awards the pots from the main pot on, as far as their winners are known. */
 export function playAwards(playback: Playback): { next: HandNeed; pots: PotResult[] } {
   const { log, state, record } = playback;
   const openPots = potsOf(state);
-  const showdown = state.liveCount > 1 ? readShowdown(log, openPots[0].seats) : null;
+  const showdown = state.liveCount > 1 ? showdownOf(log, openPots[0].seats) : null;
   if (showdown && state.street === "river") showHands(playback, showdown);
 
   const pots = decidePots(log, openPots, showdown);

@@ -50,6 +50,16 @@ function outcomesAmong(boards: BoardReading[], seats: number[]): number[][] {
 
 const nameOf = ({ category, ranks }: MadeHand): string => `${category} ${ranks}`;
 
+/** Every non-empty group of these seats. */
+export const groupsOf = (seats: number[]): number[][] =>
+  seats.reduce<number[][]>(
+    (groups, seat) => [...groups, [seat], ...groups.map((group) => [...group, seat])],
+    []
+  );
+
+/** For a run-out that the player has forgotten: their word decides, and no hand is named. */
+export const UNSEEN_SHOWDOWN: Showdown = { outcomesAmong: groupsOf, madeBy: () => null };
+
 /** What the cards say about the `live` seats of a hand whose board is complete. */
 export function readShowdown(log: HandLog, live: number[]): Showdown {
   const boards = readBoards(log, live);

@@ -11,7 +11,7 @@ import { cardIn, isSameSlot, slotsOf, type CardHolder } from "@/utilities/editor
 
 const CARD = { width: 36, height: 48 };
 
-interface CardSlotsProps {
+export interface CardSlotsProps {
   holder: CardHolder;
   entry: CardEntry;
   /** The card that one deck could not hold twice. */

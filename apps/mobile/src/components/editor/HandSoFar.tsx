@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View, type LayoutChangeEvent } from "react-native";
 
-import { Button } from "@/components/kit";
+import { AppText, Button } from "@/components/kit";
 import type { ActionEntry } from "@/hooks/editor/useActionEntry";
 import type { LiveHand } from "@/hooks/editor/useHandEditor";
 import type { HandWords } from "@/hooks/editor/useHandWords";
@@ -30,10 +30,11 @@ export function HandSoFar({ hand, entry, duplicate, words }: HandSoFarProps) {
   const { play, replay } = hand;
   const holder = entry.cardEntry.target?.holder ?? "board";
   const focus = holder === "hero" || holder === "board" ? play.actions.at(entry.index)?.street : "shown";
+  const bettingStreet = replay.next.kind === "action" ? entry.betting.street : "preflop";
   const streets = STREETS.filter(
-    (street, index) =>
-      index < replay.potByStreet.length || play.actions.some((action) => action.street === street)
+    (street) => street === bettingStreet || play.actions.some((action) => action.street === street)
   );
+  const hasOutcome = isBettingOver(play, replay) && (replay.resultChips !== null || replay.pots.length > 1);
   const showers = seatsThatMayShow(play, replay);
 
   function follow(): void {
@@ -51,6 +52,11 @@ export function HandSoFar({ hand, entry, duplicate, words }: HandSoFarProps) {
           <StreetActions street={street} hand={hand} entry={entry} words={words} />
         </View>
       ))}
+      {play.actions.length === 0 && (
+        <AppText variant="small" tone="muted">
+          {t("action.skipHint")}
+        </AppText>
+      )}
       {showers.length > 0 && (
         <View onLayout={noteTop("shown")}>
           <ShownCards
@@ -62,7 +68,7 @@ export function HandSoFar({ hand, entry, duplicate, words }: HandSoFarProps) {
           />
         </View>
       )}
-      {isBettingOver(play, replay) && (
+      {hasOutcome && (
         <ResultPanel hand={hand} words={words}>
           {hasPickedWinner(play) && (
             <Button kind="quiet" label={t("winner.change")} onPress={entry.clearWinners} />

@@ -53,8 +53,13 @@ export function MoveKeys({ betting, words, onAction }: MoveKeysProps) {
               onPress={() => play(raiseType, preset.to)}
             />
           ))}
-          <PadKey aria-label={t("size.other")} style={SIZE_KEY} onPress={() => setTyping("size")}>
-            <Icon name="keyboard" size={22} />
+          <PadKey
+            aria-label={t("size.other")}
+            detail={poker.actionLabel(raiseType)}
+            style={SIZE_KEY}
+            onPress={() => setTyping("size")}
+          >
+            <Icon name="keyboard" size={18} />
           </PadKey>
         </Row>
       )}

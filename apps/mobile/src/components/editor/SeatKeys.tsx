@@ -48,7 +48,12 @@ export function SeatKeys({ play, frame, words, onActions }: SeatKeysProps) {
           />
         );
       })}
-      <PadKey label={t(`restPass.${way}`)} tone="muted" style={share} onPress={() => onActions(passes)} />
+      <PadKey
+        label={t(`restPass.${way}`)}
+        disabled={passes.length < 2}
+        style={share}
+        onPress={() => onActions(passes)}
+      />
     </Row>
   );
 }

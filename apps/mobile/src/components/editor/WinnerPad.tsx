@@ -1,14 +1,15 @@
-import { isSameGroup, type HandNeed } from "@trainer/engine/betting";
+import { isSameGroup } from "@trainer/engine/betting";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Chip, Column, Row } from "@/components/kit";
 import type { HandWords } from "@/hooks/editor/useHandWords";
+import type { WinnerNeed } from "@/utilities/editor/handProgress";
 
 import { PadPrompt } from "./PadPrompt";
 
 interface WinnerPadProps {
-  need: Extract<HandNeed, { kind: "winner" }>;
+  need: WinnerNeed;
   /** The pot's name and size. */
   pot: string;
   words: HandWords;

@@ -27,6 +27,8 @@ export interface ActionEntry {
   canUndo: boolean;
   /** Null goes back to what the hand needs next. */
   choose: (index: number | null) => void;
+  /** Goes straight to the winner of an all-in whose run-out is forgotten. */
+  skipBoard: () => void;
   enter: (actions: HandAction[]) => void;
   remove: (count: number) => void;
   pickWinners: (potIndex: number, seats: number[]) => void;
@@ -37,13 +39,16 @@ export interface ActionEntry {
 export function useActionEntry(state: DraftState, { play, replay: { next } }: LiveHand): ActionEntry {
   const { cards } = state.draft;
   const [chosen, setChosen] = useState<number | null>(null);
-  const wantedSlot = chosen === null && next.kind === "board" ? firstEmptySlot(cards, "board") : null;
+  const [skipsBoard, setSkipsBoard] = useState(false);
+  const wantedSlot =
+    chosen === null && !skipsBoard && next.kind === "board" ? firstEmptySlot(cards, "board") : null;
   const cardEntry = useCardEntry(cards, wantedSlot, (edited) => state.enter({ cards: edited }));
   const illegal = next.kind === "illegal" ? next : null;
   const index = chosen ?? illegal?.actionIndex ?? play.actions.length;
 
   function choose(actionIndex: number | null): void {
     setChosen(actionIndex === illegal?.actionIndex ? null : actionIndex);
+    setSkipsBoard(false);
     cardEntry.release();
   }
 
@@ -60,12 +65,16 @@ export function useActionEntry(state: DraftState, { play, replay: { next } }: Li
     misfit: chosen === null ? (illegal?.code ?? null) : null,
     canUndo: state.hasHistory || play.actions.length > 0,
     choose,
+    skipBoard() {
+      cardEntry.release();
+      setSkipsBoard(true);
+    },
     enter: (actions) => commit(enterActions(play, index, actions)),
     remove: (count) => commit(removeActions(play, index, count)),
     pickWinners: (potIndex, seats) => commit(pickWinners(play, potIndex, seats)),
     clearWinners: () => commit(clearWinners(play)),
     undo() {
-      state.undo({ play: takeBackLast(play) });
+      if (!skipsBoard) state.undo({ play: takeBackLast(play) });
       choose(null);
     }
   };

@@ -18,12 +18,17 @@ export function CardsStep(props: StepProps) {
   );
   const { target } = entry;
   const note = target?.holder === "board" ? t("cards.boardLater") : undefined;
+  const pad = (
+    <>
+      <CardStrip entry={entry} duplicate={editor.duplicate} />
+      {target && <CardPad entry={entry} target={target} note={note} />}
+    </>
+  );
 
   return (
-    <StepFrame {...props} pad={target && <CardPad entry={entry} target={target} note={note} />}>
+    <StepFrame {...props} pad={pad}>
       <GameSummary fields={fields} onPress={editor.back} />
       <PositionPicker state={editor} />
-      <CardStrip captioned entry={entry} duplicate={editor.duplicate} />
     </StepFrame>
   );
 }

@@ -16,7 +16,7 @@ import { SaveProblemSheet } from "@/components/records";
 import { useDraftFaultText } from "@/hooks/editor/useFaultText";
 import type { HandEditor } from "@/hooks/editor/useHandEditor";
 import { Screen } from "@/layout";
-import { controlHeight, space } from "@/theme";
+import { controlHeight, space, themedStyles } from "@/theme";
 import { EDITOR_STEPS } from "@/utilities/editor/handDraft";
 
 export interface StepProps {
@@ -36,6 +36,7 @@ interface StepFrameProps extends StepProps {
 
 export function StepFrame({ editor, onClose, children, fixed, pad, between }: StepFrameProps) {
   const { t } = useTranslation(["editor", "common"]);
+  const styles = useStyles();
   const faultText = useDraftFaultText();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const { step } = editor.draft;
@@ -63,29 +64,21 @@ export function StepFrame({ editor, onClose, children, fixed, pad, between }: St
     </>
   );
   const footer = (
-    <>
-      {editor.shownFault && (
-        <AppText variant="small" bold tone="danger" role="alert">
-          {faultText(editor.shownFault, editor.hand?.play)}
-        </AppText>
+    <Row align="stretch">
+      {number > 1 && <Button fill kind="secondary" label={t("previous")} onPress={editor.back} />}
+      {between}
+      {step === "finish" ? (
+        <Button fill {...saving} />
+      ) : (
+        <Button
+          fill
+          kind={editor.isStepComplete ? "primary" : "secondary"}
+          label={t("common:next")}
+          style={styles.next}
+          onPress={editor.next}
+        />
       )}
-      {pad}
-      <Row align="stretch">
-        {number > 1 && <Button fill kind="secondary" label={t("previous")} onPress={editor.back} />}
-        {between}
-        {step === "finish" ? (
-          <Button fill {...saving} />
-        ) : (
-          <Button
-            fill
-            kind={editor.isStepComplete ? "primary" : "secondary"}
-            label={t("common:next")}
-            style={NEXT}
-            onPress={editor.next}
-          />
-        )}
-      </Row>
-    </>
+    </Row>
   );
 
   return (
@@ -97,16 +90,26 @@ export function StepFrame({ editor, onClose, children, fixed, pad, between }: St
       actions={actions}
       footer={footer}
     >
-      <Column gap="sm" style={TOP}>
+      <Column gap="sm" style={styles.top}>
         <ProgressLine label={progress} done={number} total={EDITOR_STEPS.length} />
         {editor.writeFailed && <Notice kind="warning" message={t("draftNotKept")} />}
       </Column>
       {fixed ? (
         children
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
+      )}
+      {(pad || editor.shownFault) && (
+        <Column gap="xs" style={styles.tray}>
+          {editor.shownFault && (
+            <AppText variant="small" bold tone="danger" role="alert">
+              {faultText(editor.shownFault, editor.hand?.play)}
+            </AppText>
+          )}
+          {pad}
+        </Column>
       )}
       <ConfirmSheet
         destructive
@@ -125,7 +128,17 @@ export function StepFrame({ editor, onClose, children, fixed, pad, between }: St
   );
 }
 
-const TOP = { paddingHorizontal: space.lg, paddingBottom: space.xs };
-const CONTENT = { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm };
-// As tall when it is quiet as when it is lit, so that the keys above it do not jump.
-const NEXT = { minHeight: controlHeight.primary };
+const useStyles = themedStyles((palette) => ({
+  top: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  content: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  tray: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.sheet
+  },
+  // As tall when it is quiet as when it is lit, so that the keys above it do not jump.
+  next: { minHeight: controlHeight.primary }
+}));

@@ -1,5 +1,6 @@
-import { bettingAfter, NOBODY, type HandReplay } from "@trainer/engine/betting";
+import { bettingAfter, groupsOf, NOBODY, type HandNeed, type HandReplay } from "@trainer/engine/betting";
 
+import { playedPart } from "./checkDraft";
 import type { Play } from "./handDraft";
 
 /** True during an all-in's run-out too, when the pots are already final. */
@@ -17,4 +18,20 @@ export function seatsThatMayShow(play: Play, replay: HandReplay): number[] {
     .map(({ seat }) => seat)
     .filter((seat) => seat !== play.heroSeat)
     .filter((seat) => (isOver && played(seat)) || play.opponentCards.some((held) => held.seat === seat));
+}
+
+/** An all-in waits for its next street, and no card of that street has been entered. */
+export const mayForgetRunOut = (play: Play, replay: HandReplay): boolean =>
+  replay.next.kind === "board" &&
+  isBettingOver(play, replay) &&
+  playedPart(play, replay).board.length === play.board.length;
+
+export type WinnerNeed = Extract<HandNeed, { kind: "winner" }>;
+
+/** The pot that the cards leave open. Without the rest of the board, anyone could have won the main pot. */
+export function winnerToPick(play: Play, replay: HandReplay): WinnerNeed | null {
+  if (replay.next.kind === "winner") return replay.next;
+  if (!mayForgetRunOut(play, replay)) return null;
+  const { seats } = replay.pots[0];
+  return { kind: "winner", potIndex: 0, candidates: seats, outcomes: groupsOf(seats) };
 }
