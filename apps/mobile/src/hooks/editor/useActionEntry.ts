@@ -1,4 +1,10 @@
-import { bettingAfter, type ActionFault, type BettingState, type HandAction } from "@trainer/engine/betting";
+import {
+  bettingAfter,
+  BOARD_SIZES,
+  type ActionFault,
+  type BettingState,
+  type HandAction
+} from "@trainer/engine/betting";
 import { useState } from "react";
 
 import {
@@ -40,8 +46,9 @@ export function useActionEntry(state: DraftState, { play, replay: { next } }: Li
   const { cards } = state.draft;
   const [chosen, setChosen] = useState<number | null>(null);
   const [skipsBoard, setSkipsBoard] = useState(false);
-  const wantedSlot =
-    chosen === null && !skipsBoard && next.kind === "board" ? firstEmptySlot(cards, "board") : null;
+  const wantsCard =
+    (next.kind === "board" && !skipsBoard) || (play.board.length > 0 && play.board.length < BOARD_SIZES.flop);
+  const wantedSlot = chosen === null && wantsCard ? firstEmptySlot(cards, "board") : null;
   const cardEntry = useCardEntry(cards, wantedSlot, (edited) => state.enter({ cards: edited }));
   const illegal = next.kind === "illegal" ? next : null;
   const index = chosen ?? illegal?.actionIndex ?? play.actions.length;
