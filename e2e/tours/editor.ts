@@ -4,6 +4,8 @@ import type { Tour } from "../languages/guide";
 export const tour: Tour = async (guide) => {
   const { page, tap, fill, see, checkpoint } = guide;
   const press = (name: string) => page.getByText(name, { exact: true }).last().click();
+  // Earlier actions and the seats show the same words, above the pad.
+  const move = (type: string) => guide.control(`poker:action.${type}`).last().click();
   async function typeCards(cards: string) {
     await tap("editor:typed.title");
     await fill("editor:typed.label", cards);
@@ -49,13 +51,13 @@ export const tour: Tour = async (guide) => {
   await see("editor:action.skipHint");
   await checkpoint("action");
   await tap("editor:skipTo.fold", { position: "CO" });
-  await tap("poker:action.allin");
+  await move("allin");
   await fill("editor:size.label.allin", "8000");
   await checkpoint("typed-size");
   await tap("common:done");
-  await tap("poker:action.allin");
-  await tap("poker:action.fold");
-  await tap("poker:action.call");
+  await move("allin");
+  await move("fold");
+  await move("call");
   await see("editor:slot.turn");
   await checkpoint("run-out");
   await tap("editor:winner.boardForgotten");
@@ -75,7 +77,7 @@ export const tour: Tour = async (guide) => {
   await page.goto(`/hand-editor?id=${id}`);
   await press("CO");
   await see("editor:action.keep");
-  await tap("poker:action.call");
+  await move("call");
   await see("editor:misfit.outOfTurn");
   await checkpoint("misfit");
 

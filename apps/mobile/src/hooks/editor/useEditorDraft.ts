@@ -4,14 +4,13 @@ import type { DraftContent, EditorDraft, EditorStep } from "@/utilities/editor/h
 
 import type { EditableHand } from "./useEditorStart";
 import { useFieldsForm } from "./useFieldsForm";
-import { openEditor, useKeptDraft } from "./useKeptDraft";
+import { openEditor, useKeptDraft, type KeptDraft } from "./useKeptDraft";
 
 type Entries = Pick<EditorDraft, "cards" | "play">;
 
-export interface DraftState extends Pick<ReturnType<typeof useFieldsForm>, "control" | "revealFaults"> {
+export interface DraftState
+  extends KeptDraft, Pick<ReturnType<typeof useFieldsForm>, "control" | "revealFaults"> {
   draft: EditorDraft;
-  hasChanges: boolean;
-  writeFailed: boolean;
   /** The draft was left unfinished earlier, and has not moved on since. */
   isJustResumed: boolean;
   goTo: (step: EditorStep) => void;

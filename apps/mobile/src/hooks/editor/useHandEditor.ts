@@ -34,7 +34,7 @@ export interface HandEditor extends DraftState, Pick<RecordSaver<"hand">, "isSav
 }
 
 export function useHandEditor(start: EditableHand, onSaved: (id: string) => void): HandEditor {
-  const { stored, keptDraft } = start;
+  const { stored } = start;
   const { locale } = useLanguage();
   const { allows } = useAccount();
   const saver = useRecordSaver("hand");
@@ -70,7 +70,7 @@ export function useHandEditor(start: EditableHand, onSaved: (id: string) => void
       stored?.id
     );
     if (id === null) return;
-    void keptDraft.set(null);
+    state.markSaved();
     onSaved(id);
   }
 
@@ -82,7 +82,7 @@ export function useHandEditor(start: EditableHand, onSaved: (id: string) => void
     duplicate: fault?.code === "duplicateCard" ? fault.card : null,
     canSave: hand !== null && fault === null,
     isStepComplete,
-    isSaving: saver.isSaving,
+    isSaving: saver.isSaving || state.isSaved,
     stalled: saver.stalled,
     back: () => goTo(EDITOR_STEPS[EDITOR_STEPS.indexOf(step) - 1]),
     next,

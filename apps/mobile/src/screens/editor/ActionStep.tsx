@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { ActionPad } from "@/components/editor/ActionPad";
 import { CardStrip } from "@/components/editor/CardStrip";
 import { HandSoFar } from "@/components/editor/HandSoFar";
-import { Button } from "@/components/kit";
+import { IconButton } from "@/components/kit";
 import { useActionEntry } from "@/hooks/editor/useActionEntry";
 import type { LiveHand } from "@/hooks/editor/useHandEditor";
 import { useHandWords } from "@/hooks/editor/useHandWords";
@@ -24,9 +24,10 @@ export function ActionStep({ hand, ...props }: StepProps & { hand: LiveHand }) {
       fixed
       pad={<ActionPad hand={hand} entry={entry} words={words} />}
       between={
-        <Button
-          fill
-          kind="secondary"
+        <IconButton
+          bordered
+          icon="undo"
+          style={{ minWidth: 72 }}
           label={t("action.undo")}
           disabled={!entry.canUndo}
           onPress={entry.undo}
