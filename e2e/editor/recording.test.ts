@@ -81,6 +81,12 @@ test("two all-ins and a call make a main pot of 25,500 and a side pot of 34,000"
   await screenshot(page, "editor/sidepot-finish");
   const hand = await thumb.save(user);
   assert.deepEqual([hand.potByStreet[0], hand.resultChips], [59_500, 9000]);
+
+  await page.goto("/hand-editor");
+  await thumb.choose("CO");
+  await thumb.cards("5s 5d");
+  await thumb.tap("Next", "Use the stacks after the last hand");
+  await thumb.see("34 BB");
 });
 
 test("an all-in whose run-out is forgotten is saved with its winner and no invented cards", async () => {

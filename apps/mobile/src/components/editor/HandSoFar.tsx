@@ -41,14 +41,15 @@ export function HandSoFar({ hand, entry, duplicate, words }: HandSoFarProps) {
     if (focus === undefined) scroller.current?.scrollToEnd({ animated: false });
     else scroller.current?.scrollTo({ y: tops.current[focus], animated: false });
   }
-  const noteTop = (part: string) => (event: LayoutChangeEvent) => {
-    tops.current[part] = event.nativeEvent.layout.y;
-  };
+
+  function noteTop(part: string, { nativeEvent }: LayoutChangeEvent): void {
+    tops.current[part] = nativeEvent.layout.y;
+  }
 
   return (
     <ScrollView ref={scroller} contentContainerStyle={CONTENT} onLayout={follow} onContentSizeChange={follow}>
       {streets.map((street) => (
-        <View key={street} onLayout={noteTop(street)}>
+        <View key={street} onLayout={(event) => noteTop(street, event)}>
           <StreetActions street={street} hand={hand} entry={entry} words={words} />
         </View>
       ))}
@@ -58,7 +59,7 @@ export function HandSoFar({ hand, entry, duplicate, words }: HandSoFarProps) {
         </AppText>
       )}
       {showers.length > 0 && (
-        <View onLayout={noteTop("shown")}>
+        <View onLayout={(event) => noteTop("shown", event)}>
           <ShownCards
             seats={showers}
             play={play}
@@ -79,4 +80,4 @@ export function HandSoFar({ hand, entry, duplicate, words }: HandSoFarProps) {
   );
 }
 
-const CONTENT = { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs };
+const CONTENT = { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.sm };

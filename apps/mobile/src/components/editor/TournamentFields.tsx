@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { Column, OptionCard, Panel, Row, SelectField, TextField } from "@/components/kit";
+import { AppText, Column, OptionCard, Panel, Row, SelectField, TextField } from "@/components/kit";
 import type { DraftState } from "@/hooks/editor/useEditorDraft";
 import { useFieldFaultText } from "@/hooks/editor/useFaultText";
 import { useFormat, useLanguage, usePokerWords } from "@/i18n";
@@ -60,6 +60,9 @@ export function TournamentFields({ state: { draft, control } }: { state: DraftSt
   const stages = STAGES.map((value) => ({ value, label: words.stage(value) }));
   return (
     <Panel title={t("tournament.title")}>
+      <AppText variant="small" tone="muted">
+        {t("tournament.forMeter")}
+      </AppText>
       <SelectField
         label={t("tournament.stage")}
         options={[{ value: null, label: t("unknown") }, ...stages]}

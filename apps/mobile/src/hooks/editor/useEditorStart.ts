@@ -9,6 +9,7 @@ import { editorDraftSchema, type EditorDraft } from "@/utilities/editor/handDraf
 import { draftOfHand, lastRecordedHand, newDraft } from "@/utilities/editor/openDraft";
 
 import { useRecord, useRecords } from "../records/useRecords";
+import { useUsualStackUnit } from "./useUsualStackUnit";
 
 export interface EditableHand {
   /** Null for a new hand. */
@@ -31,6 +32,7 @@ export function useEditorStart(id: string | undefined, sessionId: string | undef
   const hands = useRecords("hand");
   const { record: stored, isReadOnly } = useRecord("hand", id);
   const { record: session, status: sessionStatus } = useRecord("session", sessionId);
+  const usualUnit = useUsualStackUnit();
   const keptDraft = useWorkspace().values(`handDraft/${id ?? "new"}`, editorDraftSchema);
   // The draft is written after every tap, so only its loading is watched here.
   const isDraftLoading = useSyncExternalStore(
@@ -39,17 +41,15 @@ export function useEditorStart(id: string | undefined, sessionId: string | undef
   );
 
   if (hands.status !== "ready") return { status: hands.status, retry: hands.retry };
-  if (isDraftLoading || sessionStatus === "loading") return { status: "loading", retry: hands.retry };
+  if (isDraftLoading || usualUnit.isLoading || sessionStatus === "loading")
+    return { status: "loading", retry: hands.retry };
   if (id && !stored) return { status: "gone" };
   if (isReadOnly) return { status: "readOnly" };
-  return {
-    status: "ready",
-    stored,
-    sessionId: session?.id ?? null,
-    keptDraft,
-    openFresh: () =>
-      stored
-        ? draftOfHand(stored, currency)
-        : newDraft({ lastHand: lastRecordedHand(hands.records), session, now: new Date(), currency })
-  };
+
+  function openFresh(): EditorDraft {
+    if (stored) return draftOfHand(stored, currency);
+    const draft = newDraft({ lastHand: lastRecordedHand(hands.records), session, now: new Date(), currency });
+    return { ...draft, fields: { ...draft.fields, stackUnit: usualUnit.value ?? "chips" } };
+  }
+  return { status: "ready", stored, sessionId: session?.id ?? null, keptDraft, openFresh };
 }

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FormAmountField } from "@/components/editor/FormAmountField";
 import { AppText, Button, Choices, Row, SelectField } from "@/components/kit";
 import { useHandAmounts } from "@/hooks/editor/useHandWords";
+import { useUsualStackUnit } from "@/hooks/editor/useUsualStackUnit";
 import { useRecords } from "@/hooks/records/useRecords";
 import { usePokerWords } from "@/i18n";
 import { withStackUnit } from "@/utilities/editor/amountUnits";
@@ -21,6 +22,7 @@ export function StacksStep(props: StepProps) {
   const { draft, control, rewrite, stored } = props.editor;
   const { fields } = draft;
   const { unit } = useHandAmounts(fields);
+  const usualUnit = useUsualStackUnit();
   const hands = useRecords("hand").records;
   const withLastStacks = stored ? null : withStacksLeftBy(fields, lastRecordedHand(hands));
   const setFields = (edited: HandFields) => rewrite({ ...draft, fields: edited });
@@ -45,7 +47,10 @@ export function StacksStep(props: StepProps) {
           { value: "bb", label: t("stacks.bigBlinds") }
         ]}
         value={fields.stackUnit}
-        onChange={(stackUnit) => setFields(withStackUnit(fields, stackUnit))}
+        onChange={(stackUnit) => {
+          setFields(withStackUnit(fields, stackUnit));
+          void usualUnit.set(stackUnit);
+        }}
       />
       {withLastStacks && (
         <Button

@@ -8,6 +8,8 @@ export type EditorStep = (typeof EDITOR_STEPS)[number];
 /** Null while its field is empty, and NaN while the text cannot be read. */
 const amountSchema = z.number().nullable();
 
+export const stackUnitSchema = z.enum(["chips", "bb"]);
+
 /** The form as typed, faults included: a draft must reopen whatever state it was left in. */
 const fieldsSchema = z.object({
   source: z.enum(HAND_SOURCES),
@@ -29,7 +31,7 @@ const fieldsSchema = z.object({
   payouts: z.string(),
   heroPosition: z.enum(POSITIONS).nullable(),
   heroSeat: z.int(),
-  stackUnit: z.enum(["chips", "bb"]),
+  stackUnit: stackUnitSchema,
   heroStack: amountSchema,
   stacks: z.record(z.enum(POSITIONS), amountSchema),
   /** Null until edited, so that an old draft does not overwrite notes that were written since. */
