@@ -20,17 +20,17 @@ BEGIN
   SELECT "plan" <> 'Free' AND ("planExpiresAt" > moment OR ("planRenews" AND plans_renew)) INTO paid
   FROM "User" WHERE "id" = player FOR NO KEY UPDATE;
   IF NOT FOUND THEN RETURN; END IF;
-  used := COALESCE((SELECT "soloHands" FROM "DailyUsage" WHERE "userId" = player AND "utcDate" = moment::DATE), 0);
-  IF paid OR used < free_limit THEN
-    allowed := true;
-    INSERT INTO "Deal" VALUES (player, deal) ON CONFLICT DO NOTHING;
-    IF FOUND AND NOT paid THEN
-      used := used + 1;
-      INSERT INTO "DailyUsage" VALUES (player, moment::DATE, used)
-      ON CONFLICT ("userId", "utcDate") DO UPDATE SET "soloHands" = used;
-    END IF;
-  ELSE
-    allowed := EXISTS (SELECT FROM "Deal" WHERE "userId" = player AND "id" = deal);
+  allowed := true;
+  INSERT INTO "Deal" VALUES (player, deal) ON CONFLICT DO NOTHING;
+  IF FOUND AND NOT paid THEN
+    INSERT INTO "DailyUsage" AS today VALUES (player, moment::DATE, 1)
+    ON CONFLICT ("userId", "utcDate") DO UPDATE SET "soloHands" = today."soloHands" + 1
+    WHERE today."soloHands" < free_limit RETURNING "soloHands" INTO used;
+    allowed := FOUND;
+    IF NOT allowed THEN DELETE FROM "Deal" WHERE "userId" = player AND "id" = deal; END IF;
+  END IF;
+  IF used IS NULL THEN
+    used := COALESCE((SELECT "soloHands" FROM "DailyUsage" WHERE "userId" = player AND "utcDate" = moment::DATE), 0);
   END IF;
   RETURN NEXT;
 END $$;
