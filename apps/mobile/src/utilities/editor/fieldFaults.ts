@@ -58,7 +58,7 @@ function tournamentChecks(fields: HandFields, locale: string): Check[] {
   ];
 }
 
-export const stackFieldAt = (fields: HandFields, position: Position): FieldName =>
+const stackFieldAt = (fields: HandFields, position: Position): FieldName =>
   position === fields.heroPosition ? "heroStack" : `stacks.${position}`;
 
 function stackChecks(fields: HandFields): Check[] {
