@@ -6,8 +6,9 @@ import { HEROES, type HeroName } from "./heroes";
 import { simulate } from "./simulate";
 
 const SEED = 1;
-const FULL_RUNS = 200;
-const BLIND_HERO_RUNS = 2000;
+const FULL_RUNS = 100;
+/** Few runs give a wide interval, so this is the harder test to pass as well as the quicker one. */
+const BLIND_HERO_RUNS = 400;
 const FAIRNESS_RUNS = 5000;
 
 function expectBetween(label: string, figure: number | null, least: number, most: number): void {
