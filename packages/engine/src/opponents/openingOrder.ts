@@ -1,6 +1,6 @@
 import { classIndex } from "../cards";
 
-// Best first, as a widening opening range takes them in. Playing well after the flop counts, besides equity.
+// Best first, as a widening opening range takes them in. Playing well after the flop counts too.
 const OPENING_ORDER = `
   AA KK QQ AKs JJ AKo AQs TT AJs KQs AQo 99 ATs KJs 88 QJs KTs AJo QTs JTs 77 A9s KQo A5s
   A8s 66 ATo K9s A7s A4s T9s KJo Q9s J9s A6s A3s 55

@@ -2,7 +2,6 @@ import { NOBODY, toHandAction, type HandLog } from "../betting";
 import { rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
 import type { PolicyAt } from "../solver";
 import { followLine, type Line, type Step } from "./line";
-
 import { sizeUp, type PreflopSpot } from "./preflopSpot";
 import { isSolved, raisedPolicy, solvedCallPolicy } from "./raisedPot";
 import { ALL_HANDS, bestOpeners, NO_HANDS, policyFrom, rangeFrom, scaleOdds, strongestHands } from "./ranges";

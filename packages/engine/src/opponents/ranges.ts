@@ -14,7 +14,7 @@ export const emptyRange = (): Float64Array => new Float64Array(CLASS_COUNT);
 export const NO_HANDS: ClassWeights = emptyRange();
 export const ALL_HANDS: ClassWeights = emptyRange().fill(1);
 
-/** For work that is done rarely. What runs at every turn fills an empty range in a plain loop, at a tenth of the cost. */
+/** For rare work. What runs at every turn fills an empty range in a plain loop, which is far cheaper. */
 export const rangeFrom = (weightOf: (index: number) => number): Float64Array =>
   emptyRange().map((_, index) => weightOf(index));
 

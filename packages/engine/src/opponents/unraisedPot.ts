@@ -1,7 +1,6 @@
 import { comboCount, rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
 import { CLASSES_BY_SHOVE_VALUE } from "../solver";
 import { hasPosition } from "./line";
-
 import type { PreflopSpot } from "./preflopSpot";
 import {
   ALL_HANDS,
@@ -17,17 +16,20 @@ import { neatWager } from "./sizing";
 import { lossWeight } from "./tableRead";
 
 /** At this depth or less, a player who is first in shoves or folds. */
-export const PUSH_FOLD_BB = 15;
+const PUSH_FOLD_BB = 15;
 const SHOVE_OVER_LIMPERS_BB = 20;
 /** Below this depth an open is a minimum raise, and speculative hands lose their worth. */
 const SHALLOW_BB = 25;
 
-/** The share of hands opened, by how many players are yet to act: the big blind first, and under the gun last. */
+/** The share of hands opened, by how many players are yet to act: 0 for the big blind, 8 for under the gun. */
 const OPEN_SHARES = [0.35, 0.5, 0.47, 0.33, 0.26, 0.22, 0.19, 0.165, 0.15];
 const SHALLOW_OPEN_FACTOR = 0.88;
 const NO_ANTE_OPEN_FACTOR = 0.8;
 const HEADS_UP_OPEN_FACTOR = 1.6;
 const OVER_LIMPERS_FACTOR = 0.55;
+const SHOVE_FACTOR_PER_LIMPER = 0.75;
+/** The most that a short stack shoves over limpers, or completes the small blind with. */
+const LIMPED_POT_SHARE = 0.5;
 /** The small blind, at half price, plays this much more widely by limping. */
 const COMPLETE_FACTOR = 3;
 const OFFSUIT_COMBOS = 12;
@@ -66,7 +68,10 @@ function shoveOrFold(spot: PreflopSpot): ClassWeights {
   }
   const firstIn =
     behind.length > 0 ? rangeShare(table.pushFold.shoveRange(table.order[seat])) : OPEN_SHARES[0];
-  const share = scaleOdds(Math.min(firstIn, OPEN_SHARES[1]), traits.shoveFactor * 0.75 ** entrants.length);
+  const share = scaleOdds(
+    Math.min(firstIn, LIMPED_POT_SHARE),
+    traits.shoveFactor * SHOVE_FACTOR_PER_LIMPER ** entrants.length
+  );
   return bestShoves(share);
 }
 
@@ -89,7 +94,7 @@ export function unraisedPolicy(spot: PreflopSpot): PreflopPolicy {
   const isInBlind = state.wagers[seat] > 0;
   if (depth <= (isLimped ? SHOVE_OVER_LIMPERS_BB : PUSH_FOLD_BB)) {
     const completing =
-      isLimped && isInBlind && depth > PUSH_FOLD_BB / 2 ? bestOpeners(OPEN_SHARES[1]) : NO_HANDS;
+      isLimped && isInBlind && depth > PUSH_FOLD_BB / 2 ? bestOpeners(LIMPED_POT_SHARE) : NO_HANDS;
     return policyFrom(shoveOrFold(spot), legal.canCheck ? ALL_HANDS : completing);
   }
   const share = openingShare(spot);
