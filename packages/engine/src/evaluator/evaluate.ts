@@ -1,11 +1,19 @@
-import { DECK_SIZE, suitOf, type Card } from "../cards";
+import { rankOf, suitOf, SUITS, type Card } from "../cards";
 import { MAX_CARDS, MIN_CARDS } from "./rankPatterns";
-import { flushStrength, RANK_KEYS, rankStrength } from "./tables";
+import { flushStrength, perCard, RANK_KEYS, rankStrength } from "./tables";
 
 // A suit key counts each suit in four bits. Counts start at 3, so that the fifth card sets the top bit.
 const NO_SUITS = 0x3333;
 const FLUSH_BITS = 0x8888;
-const SUIT_KEYS = Int32Array.from({ length: DECK_SIZE }, (_, card) => 1 << (4 * suitOf(card)));
+const SUIT_KEYS = perCard((card) => 1 << (4 * suitOf(card)));
+
+/** For each suit, a card's bit in a rank mask, or 0 for a card of another suit. */
+const RANK_BITS_BY_SUIT = SUITS.map((_, suit) =>
+  perCard((card) => (suitOf(card) === suit ? 1 << rankOf(card) : 0))
+);
+
+/** -1 when no bit is set. */
+const suitOfFlushBit = (flushBit: number): number => (31 - Math.clz32(flushBit)) >> 2;
 
 export function rankKeyOf(cards: ArrayLike<Card>): number {
   let rankKey = 0;
@@ -15,11 +23,9 @@ export function rankKeyOf(cards: ArrayLike<Card>): number {
 
 /** The rank mask of the cards in one suit. */
 export function suitedRanksOf(cards: ArrayLike<Card>, suit: number): number {
+  const bits = RANK_BITS_BY_SUIT[suit];
   let ranks = 0;
-  for (let index = cards.length - 1; index >= 0; index--) {
-    const card = cards[index];
-    if ((card & 3) === suit) ranks |= 1 << (card >> 2);
-  }
+  for (let index = cards.length - 1; index >= 0; index--) ranks |= bits[cards[index]];
   return ranks;
 }
 
@@ -27,7 +33,7 @@ export function suitedRanksOf(cards: ArrayLike<Card>, suit: number): number {
 function flushSuitOf(cards: ArrayLike<Card>, wildCount: number): number {
   let suitKey = NO_SUITS + wildCount * 0x1111;
   for (let index = cards.length - 1; index >= 0; index--) suitKey += SUIT_KEYS[cards[index]];
-  return (31 - Math.clz32(suitKey & FLUSH_BITS)) >> 2;
+  return suitOfFlushBit(suitKey & FLUSH_BITS);
 }
 
 /** The strength of the best five of 5 to 7 distinct cards. Higher wins. */
@@ -49,7 +55,13 @@ export function evaluate7(cards: ArrayLike<Card>): number {
   const suits = SUIT_KEYS;
   const suitKey =
     suits[hole1] + suits[hole2] + suits[flop1] + suits[flop2] + suits[flop3] + suits[turn] + suits[river];
-  if ((suitKey + NO_SUITS) & FLUSH_BITS) return evaluateCards(cards);
+  const flushBit = (suitKey + NO_SUITS) & FLUSH_BITS;
+  if (flushBit !== 0) {
+    const bits = RANK_BITS_BY_SUIT[suitOfFlushBit(flushBit)];
+    return flushStrength(
+      bits[hole1] | bits[hole2] | bits[flop1] | bits[flop2] | bits[flop3] | bits[turn] | bits[river]
+    );
+  }
   const ranks = RANK_KEYS;
   return rankStrength(
     ranks[hole1] + ranks[hole2] + ranks[flop1] + ranks[flop2] + ranks[flop3] + ranks[turn] + ranks[river]
@@ -62,10 +74,8 @@ export function boardEvaluator(board: ArrayLike<Card>): (first: Card, second: Ca
   const suit = flushSuitOf(board, 2);
   if (suit < 0) return (first, second) => rankStrength(boardKey + RANK_KEYS[first] + RANK_KEYS[second]);
   const boardRanks = suitedRanksOf(board, suit);
-  return (first, second) => {
-    let suitedRanks = boardRanks;
-    if ((first & 3) === suit) suitedRanks |= 1 << (first >> 2);
-    if ((second & 3) === suit) suitedRanks |= 1 << (second >> 2);
-    return flushStrength(suitedRanks) || rankStrength(boardKey + RANK_KEYS[first] + RANK_KEYS[second]);
-  };
+  const bits = RANK_BITS_BY_SUIT[suit];
+  return (first, second) =>
+    flushStrength(boardRanks | bits[first] | bits[second]) ||
+    rankStrength(boardKey + RANK_KEYS[first] + RANK_KEYS[second]);
 }

@@ -1,9 +1,11 @@
-// A strength packs three fields, so that a plain comparison orders hands: the category, a mask of the ranks
-// that make it, and a mask of the kickers. A rank mask has bit 0 for a two and bit 12 for an ace.
-const CATEGORY_SHIFT = 26;
-const MAIN_SHIFT = 13;
-const ALL_RANKS = 0x1fff;
-const ACE = 12;
+import { RANKS } from "../cards";
+
+// A strength is a number with three digits, so that a plain comparison orders hands: the category, the top rank,
+// and a tie-break under 500. It fits 16 bits, which keeps the lookup table small enough for the processor's cache.
+const RANK_COUNT = RANKS.length;
+const TIE_BREAKS = 500;
+const CATEGORY_STEP = RANK_COUNT * TIE_BREAKS;
+const ACE = RANK_COUNT - 1;
 
 export const HAND_CATEGORIES = [
   "highCard",
@@ -26,10 +28,25 @@ export interface MadeHand {
 }
 
 const [HIGH_CARD, PAIR, TWO_PAIR, TRIPS, STRAIGHT, FLUSH, FULL_HOUSE, QUADS, STRAIGHT_FLUSH, ROYAL_FLUSH] =
-  HAND_CATEGORIES.map((_, index) => index << CATEGORY_SHIFT);
+  HAND_CATEGORIES.map((_, index) => index * CATEGORY_STEP);
 
-const highestRank = (ranks: number): number => 31 - Math.clz32(ranks);
-const highestBit = (ranks: number): number => 1 << highestRank(ranks);
+// A rank mask has bit 0 for a two and bit 12 for an ace.
+export const MASK_COUNT = 1 << RANK_COUNT;
+const topRanks = new Uint8Array(MASK_COUNT);
+/** A mask's place among the masks with as many ranks, weakest first. */
+const kickerOrders = new Uint16Array(MASK_COUNT);
+
+/** Must run before anything is scored. Gives the number of ranks in each mask. */
+export function indexMasks(): Uint8Array {
+  const sizes = new Uint8Array(MASK_COUNT);
+  const seenOfSize = new Uint16Array(RANK_COUNT + 1);
+  for (let mask = 1; mask < MASK_COUNT; mask++) {
+    const size = (sizes[mask] = sizes[mask >> 1] + (mask & 1));
+    kickerOrders[mask] = seenOfSize[size]++;
+    if (mask > 1) topRanks[mask] = topRanks[mask >> 1] + 1;
+  }
+  return sizes;
+}
 
 /** The top card of every straight among these ranks, the ace also playing low. */
 function straightTops(ranks: number): number {
@@ -43,11 +60,16 @@ function playingKickers(kickers: number, cardCount: number): number {
   return cardCount > 6 ? kickers & (kickers - 1) : kickers;
 }
 
+function scoreUnpaired(category: number, ranks: number, cardCount: number): number {
+  const top = topRanks[ranks];
+  return category + top * TIE_BREAKS + kickerOrders[playingKickers(ranks ^ (1 << top), cardCount)];
+}
+
 /** The strength of 5 to 7 cards of one suit. */
 export function scoreFlush(ranks: number, cardCount: number): number {
   const tops = straightTops(ranks);
-  if (tops === 0) return FLUSH | playingKickers(ranks, cardCount);
-  return (tops >> ACE ? ROYAL_FLUSH : STRAIGHT_FLUSH) | (highestBit(tops) << MAIN_SHIFT);
+  if (tops === 0) return scoreUnpaired(FLUSH, ranks, cardCount);
+  return (tops >> ACE ? ROYAL_FLUSH : STRAIGHT_FLUSH) + topRanks[tops] * TIE_BREAKS;
 }
 
 /** The strength of 5 to 7 cards with no flush, from masks of the ranks held at least once, twice, and so on. */
@@ -58,28 +80,27 @@ export function scoreRanks(
   quads: number,
   cardCount: number
 ): number {
-  if (quads) return QUADS | (quads << MAIN_SHIFT) | highestBit(held ^ quads);
-  const pairsAboveLowest = pairs & (pairs - 1);
-  if (trips && pairsAboveLowest) {
-    const topTrips = highestBit(trips);
-    return FULL_HOUSE | (topTrips << MAIN_SHIFT) | highestBit(pairs ^ topTrips);
-  }
+  if (quads) return QUADS + topRanks[quads] * TIE_BREAKS + topRanks[held ^ quads];
+  const top = topRanks[trips || pairs];
+  const otherPairs = pairs & ~(1 << top);
+  if (trips && otherPairs) return FULL_HOUSE + top * TIE_BREAKS + topRanks[otherPairs];
   const tops = straightTops(held);
-  if (tops) return STRAIGHT | (highestBit(tops) << MAIN_SHIFT);
-  const hasThreePairs = pairsAboveLowest & (pairsAboveLowest - 1);
-  if (hasThreePairs) return TWO_PAIR | (pairsAboveLowest << MAIN_SHIFT) | highestBit(held ^ pairsAboveLowest);
-  const category = trips ? TRIPS : pairsAboveLowest ? TWO_PAIR : pairs ? PAIR : HIGH_CARD;
-  return category | (pairs << MAIN_SHIFT) | playingKickers(held ^ pairs, cardCount);
+  if (tops) return STRAIGHT + topRanks[tops] * TIE_BREAKS;
+  if (!pairs) return scoreUnpaired(HIGH_CARD, held, cardCount);
+  const rest = held ^ (1 << top);
+  if (!otherPairs)
+    return (trips ? TRIPS : PAIR) + top * TIE_BREAKS + kickerOrders[playingKickers(rest, cardCount)];
+  const second = topRanks[otherPairs];
+  return TWO_PAIR + top * TIE_BREAKS + second * RANK_COUNT + topRanks[rest ^ (1 << second)];
 }
 
-export const categoryOf = (strength: number): HandCategory => HAND_CATEGORIES[strength >> CATEGORY_SHIFT];
+export const categoryOf = (strength: number): HandCategory => HAND_CATEGORIES[(strength / CATEGORY_STEP) | 0];
 
 export function describeStrength(strength: number): MadeHand {
   const category = categoryOf(strength);
-  const main = (strength >> MAIN_SHIFT) & ALL_RANKS;
-  const kickers = strength & ALL_RANKS;
-  const ranks = [highestRank(main || kickers)];
-  if (category === "twoPair") ranks.push(highestRank(main & -main));
-  if (category === "fullHouse") ranks.push(highestRank(kickers));
+  const tieBreak = strength % TIE_BREAKS;
+  const ranks = [Math.floor(strength / TIE_BREAKS) % RANK_COUNT];
+  if (category === "twoPair") ranks.push(Math.floor(tieBreak / RANK_COUNT));
+  if (category === "fullHouse") ranks.push(tieBreak);
   return { category, ranks };
 }

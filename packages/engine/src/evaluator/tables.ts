@@ -1,44 +1,47 @@
-import { DECK_SIZE, RANKS, rankOf } from "../cards";
+import { DECK_SIZE, RANKS, rankOf, type Card } from "../cards";
 import { MAX_CARDS, MIN_CARDS, rankPatterns } from "./rankPatterns";
-import { scoreFlush, scoreRanks } from "./strength";
+import { indexMasks, MASK_COUNT, scoreFlush, scoreRanks } from "./strength";
 
 // A rank key counts each rank in base 5, in two halves: twos to sevens in the low 14 bits, the rest above.
-// The high half picks a row of the strength table and the low half a column, which leaves no gap and no clash.
+// The low half picks a row of the strength table and the high half a column, which leaves no gap and no clash.
 const LOW_RANKS = 6;
 const LOW_BITS = 14;
 const LOW_MASK = (1 << LOW_BITS) - 1;
 /** The ways to hold 5, 6 and 7 cards, suits aside. */
 const PATTERN_COUNT = 6175 + 18395 + 49205;
 
+export const perCard = (valueOf: (card: Card) => number): Int32Array =>
+  Int32Array.from({ length: DECK_SIZE }, (_, card) => valueOf(card));
+
 /** Each card's share of a rank key. Keys add up, so the key of a partial hand can be kept and extended. */
-export const RANK_KEYS: ArrayLike<number> = Int32Array.from({ length: DECK_SIZE }, (_, card) => {
+export const RANK_KEYS: ArrayLike<number> = perCard((card) => {
   const rank = rankOf(card);
   return rank < LOW_RANKS ? 5 ** rank : (5 ** (rank - LOW_RANKS)) << LOW_BITS;
 });
 
-const rowStarts = new Int32Array(5 ** (RANKS.length - LOW_RANKS));
-const columns = new Uint16Array(5 ** LOW_RANKS);
-const rankStrengths = new Int32Array(PATTERN_COUNT);
-const flushStrengths = new Int32Array(1 << RANKS.length);
+const rowStarts = new Int32Array(5 ** LOW_RANKS);
+const columns = new Uint16Array(5 ** (RANKS.length - LOW_RANKS));
+const rankStrengths = new Uint16Array(PATTERN_COUNT);
+const flushStrengths = new Uint16Array(MASK_COUNT);
 let isBuilt = false;
 
 function buildRankStrengths(): void {
-  const lowsBySize = rankPatterns(0, LOW_RANKS);
-  lowsBySize.flat().forEach((low, column) => (columns[low.digits] = column));
+  const highsBySize = rankPatterns(LOW_RANKS, RANKS.length);
+  highsBySize.flat().forEach((high, column) => (columns[high.digits] = column));
   let slot = 0;
-  rankPatterns(LOW_RANKS, RANKS.length).forEach((highs, highSize) => {
-    const fewestLows = Math.max(0, MIN_CARDS - highSize);
-    for (const { digits, held, pairs, trips, quads } of highs) {
-      rowStarts[digits] = slot - columns[lowsBySize[fewestLows][0].digits];
-      for (let size = highSize + fewestLows; size <= MAX_CARDS; size++) {
-        const lows = lowsBySize[size - highSize];
-        for (let index = 0, count = lows.length; index < count; index++) {
-          const low = lows[index];
+  rankPatterns(0, LOW_RANKS).forEach((lows, lowSize) => {
+    const fewestHighs = Math.max(0, MIN_CARDS - lowSize);
+    for (const { digits, held, pairs, trips, quads } of lows) {
+      rowStarts[digits] = slot - columns[highsBySize[fewestHighs][0].digits];
+      for (let size = lowSize + fewestHighs; size <= MAX_CARDS; size++) {
+        const highs = highsBySize[size - lowSize];
+        for (let index = 0, count = highs.length; index < count; index++) {
+          const high = highs[index];
           rankStrengths[slot++] = scoreRanks(
-            held | low.held,
-            pairs | low.pairs,
-            trips | low.trips,
-            quads | low.quads,
+            held | high.held,
+            pairs | high.pairs,
+            trips | high.trips,
+            quads | high.quads,
             size
           );
         }
@@ -48,10 +51,10 @@ function buildRankStrengths(): void {
 }
 
 function buildTables(): void {
+  const sizes = indexMasks();
   buildRankStrengths();
-  const sizes = new Uint8Array(flushStrengths.length);
-  for (let ranks = 1; ranks < sizes.length; ranks++) {
-    const size = (sizes[ranks] = sizes[ranks >> 1] + (ranks & 1));
+  for (let ranks = 0; ranks < MASK_COUNT; ranks++) {
+    const size = sizes[ranks];
     if (size >= MIN_CARDS && size <= MAX_CARDS) flushStrengths[ranks] = scoreFlush(ranks, size);
   }
   isBuilt = true;
@@ -60,7 +63,7 @@ function buildTables(): void {
 /** The strength of 5 to 7 cards that hold no flush, from the sum of their `RANK_KEYS`. */
 export function rankStrength(rankKey: number): number {
   if (!isBuilt) buildTables();
-  return rankStrengths[rowStarts[rankKey >> LOW_BITS] + columns[rankKey & LOW_MASK]];
+  return rankStrengths[rowStarts[rankKey & LOW_MASK] + columns[rankKey >> LOW_BITS]];
 }
 
 /** The strength of one suit's rank mask, or 0 under five cards. Within seven cards a flush is the best hand. */
