@@ -1,0 +1,90 @@
+import type { Move } from "@trainer/engine/betting";
+import {
+  finishHand,
+  playHeroMove,
+  reviewHand,
+  standingOf,
+  type HandReview,
+  type Standing
+} from "@trainer/engine/tournament";
+import { useMemo } from "react";
+import { z } from "zod";
+
+import { secureRandom } from "@/services/secureRandom";
+import type { Sitting } from "@/utilities/table/sitting";
+
+import { useUserValue } from "../records/useUserValue";
+import { useSlicedWork } from "../useSlicedWork";
+import { useDealer, type Dealer } from "./useDealer";
+import { useHandKeeper, type HandKeeper } from "./useHandKeeper";
+import { useHandPlayback, type HandPlayback } from "./useHandPlayback";
+import { useRiskReading, type TableRisk } from "./useRiskReading";
+import { useRunEnding, type RunEnding } from "./useRunEnding";
+import { useSittingChange } from "./useSitting";
+
+export type TablePhase = "announcing" | "dealing" | "watching" | "deciding" | "over";
+
+export interface TablePlay {
+  sitting: Sitting;
+  standing: Standing;
+  phase: TablePhase;
+  playback: HandPlayback;
+  risk: TableRisk;
+  /** Ready shortly after the betting is over. */
+  review: HandReview | undefined;
+  dealer: Dealer;
+  keeper: HandKeeper;
+  ending: RunEnding;
+  isFast: boolean;
+  toggleFast: () => void;
+  acknowledgeStage: () => void;
+  act: (move: Move) => void;
+  nextHand: () => void;
+}
+
+const fastPlaySchema = z.boolean();
+
+function phaseOf({ turn, isCaughtUp }: HandPlayback, isNewStage: boolean): TablePhase {
+  if (turn === "deal") return isNewStage ? "announcing" : "dealing";
+  if (!isCaughtUp || turn === "opponent") return "watching";
+  return turn === "hero" ? "deciding" : "over";
+}
+
+/** Plays a run in progress. Opponents and the dealer wait while it is paused. */
+export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
+  const { run } = sitting;
+  const change = useSittingChange();
+  const fastPlay = useUserValue("fastPlay", fastPlaySchema);
+  const isFast = fastPlay.value === true;
+  const standing = useMemo(() => standingOf(run), [run]);
+  const playback = useHandPlayback(run, isFast, isPaused);
+  const phase = phaseOf(playback, standing.stage !== sitting.announcedStage);
+  const isBettingOver = playback.turn === "finishHand";
+  const review = useSlicedWork(
+    useMemo(() => (isBettingOver ? () => reviewHand(run) : null), [isBettingOver, run])
+  );
+  const ending = useRunEnding();
+
+  function nextHand() {
+    const next = finishHand(run, secureRandom, review);
+    if (next.state === "Active") change(run, () => ({ run: next }));
+    else void ending.end(sitting, next);
+  }
+
+  return {
+    sitting,
+    standing,
+    phase,
+    playback,
+    risk: useRiskReading(playback.log),
+    review,
+    dealer: useDealer(sitting, phase === "dealing" && !isPaused),
+    keeper: useHandKeeper(sitting),
+    ending,
+    isFast,
+    toggleFast: () => void fastPlay.set(!isFast),
+    acknowledgeStage: () => change(run, () => ({ announcedStage: standing.stage })),
+    act: (move) => change(run, () => ({ run: playHeroMove(run, move) })),
+    nextHand
+  };
+}

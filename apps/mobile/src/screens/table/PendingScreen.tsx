@@ -1,0 +1,10 @@
+import { Spinner } from "@/components/kit";
+import { Screen } from "@/layout";
+
+export function PendingScreen() {
+  return (
+    <Screen>
+      <Spinner />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { LATE_STARTS, PRESETS, type LateStart, type RunState } from "@trainer/engine/tournament";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText, Button, Choices, FieldFrame, OptionCard, Row, Spinner } from "@/components/kit";
+import { LockedControl } from "@/components/plans";
+import type { RunStarter } from "@/hooks/table/useRunStarter";
+import { usePokerWords } from "@/i18n";
+import { Screen } from "@/layout";
+
+import { ContinueCard } from "./ContinueCard";
+import { DailyCounter } from "./DailyCounter";
+import { PresetCard } from "./PresetCard";
+import { StartSheets } from "./StartSheets";
+
+interface TrainViewProps {
+  latestRun: RunState | undefined;
+  starter: RunStarter;
+  onOpen: (place: "/table" | "/run-summary" | "/scenario" | "/drill") => void;
+}
+
+export function TrainView({ latestRun, starter, onOpen }: TrainViewProps) {
+  const { t } = useTranslation(["train", "common"]);
+  const words = usePokerWords();
+  const [from, setFrom] = useState<LateStart | null>(null);
+  const starts = [
+    { value: null, label: t("start.first") },
+    ...LATE_STARTS.map((stage) => ({ value: stage, label: words.stage(stage) }))
+  ];
+
+  return (
+    <Screen inTabs title={t("common:tabs.train")}>
+      <DailyCounter />
+      {latestRun?.state === "Active" && <ContinueCard run={latestRun} onContinue={() => onOpen("/table")} />}
+      <AppText variant="heading" role="heading">
+        {t("newRun")}
+      </AppText>
+      {starter.obstacle === "simulating" ? (
+        <Spinner message={t("start.playing")} />
+      ) : (
+        <Row wrap align="stretch">
+          {PRESETS.map((preset) => (
+            <PresetCard
+              key={preset.id}
+              preset={preset}
+              onPress={() => starter.start({ presetId: preset.id, from })}
+            />
+          ))}
+        </Row>
+      )}
+      <LockedControl feature="laterStageStart" label={t("start.locked")}>
+        <FieldFrame label={t("start.label")}>
+          <Choices label={t("start.label")} options={starts} value={from} onChange={setFrom} />
+        </FieldFrame>
+      </LockedControl>
+      <AppText variant="heading" role="heading">
+        {t("study")}
+      </AppText>
+      <Row align="stretch">
+        <Button fill kind="secondary" icon="grid" label={t("scenario")} onPress={() => onOpen("/scenario")} />
+        <Button fill kind="secondary" icon="target" label={t("drill")} onPress={() => onOpen("/drill")} />
+      </Row>
+      {latestRun?.finish && (
+        <OptionCard icon="trophy" title={t("lastRun")} onPress={() => onOpen("/run-summary")} />
+      )}
+      <StartSheets starter={starter} />
+    </Screen>
+  );
+}
