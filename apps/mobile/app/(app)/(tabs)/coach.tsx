@@ -1,0 +1,5 @@
+import { CoachLockedView } from "@/screens/coach/CoachLockedView";
+
+export default function CoachTab() {
+  return <CoachLockedView />;
+}
