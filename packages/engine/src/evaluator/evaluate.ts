@@ -1,6 +1,9 @@
 import { rankOf, suitOf, SUITS, type Card } from "../cards";
 import { MAX_CARDS, MIN_CARDS } from "./rankPatterns";
-import { flushStrength, perCard, RANK_KEYS, rankStrength } from "./tables";
+import * as tables from "./tables";
+
+// As constants of this module they are read directly, where an import is looked up again at every use.
+const { flushStrength, perCard, RANK_KEYS, rankStrength } = tables;
 
 // A suit key counts each suit in four bits. Counts start at 3, so that the fifth card sets the top bit.
 const NO_SUITS = 0x3333;
