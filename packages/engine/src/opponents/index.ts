@@ -1,6 +1,6 @@
 export { chooseMove, type SeatView } from "./chooseMove";
 export { readHand, type HandReading } from "./handReading";
-export { preflopPolicyAt } from "./preflopPolicy";
+export { isSolverSpot, preflopPolicyAt } from "./preflopPolicy";
 export { addStats, NO_STATS, ratesOf, statsOfHand, type SeatRates, type SeatStats } from "./seatStats";
 export { PLAY_STYLES, type PlayStyle } from "./styles";
 export { readTable, type TableRead } from "./tableRead";

@@ -7,7 +7,7 @@ import { isSolved, raisedPolicy, solvedCallPolicy } from "./raisedPot";
 import { ALL_HANDS, bestOpeners, NO_HANDS, policyFrom, rangeFrom, scaleOdds, strongestHands } from "./ranges";
 import { TRAITS, type PlayStyle } from "./styles";
 import { readTable, remembered } from "./tableRead";
-import { unraisedPolicy } from "./unraisedPot";
+import { PUSH_FOLD_BB, unraisedPolicy } from "./unraisedPot";
 
 /** Solid play is taken never to make a move that it makes with less than this share of hands. */
 const NEVER = 0.004;
@@ -71,4 +71,11 @@ export function preflopPolicyAt(log: HandLog, styleOf: (seat: number) => PlaySty
     const hasTurn = line.state.toAct === seat && line.state.street === "preflop";
     return hasTurn ? policyOf(line, styleOf(seat)) : policyFrom(NO_HANDS, ALL_HANDS);
   };
+}
+
+/** Whether solid play after these actions is the push/fold solver's own. */
+export function isSolverSpot(log: HandLog, actionCount: number): boolean {
+  const line = followLine(readTable(log), log.actions.slice(0, actionCount));
+  const spot = sizeUp(line, TRAITS.solid, () => ALL_HANDS);
+  return isSolved(spot) || (spot.entrants.length === 0 && !log.straddle && spot.depth <= PUSH_FOLD_BB);
 }

@@ -16,7 +16,7 @@ import { neatWager } from "./sizing";
 import { lossWeight } from "./tableRead";
 
 /** At this depth or less, a player who is first in shoves or folds. */
-const PUSH_FOLD_BB = 15;
+export const PUSH_FOLD_BB = 15;
 const SHOVE_OVER_LIMPERS_BB = 20;
 /** Below this depth an open is a minimum raise, and speculative hands lose their worth. */
 const SHALLOW_BB = 25;

@@ -1,4 +1,5 @@
 import { CLASS_COUNT, className } from "@trainer/engine/cards";
+import { LINE_ACTIONS, PREFLOP_ACTIONS } from "@trainer/engine/scenarios";
 import { z } from "zod";
 
 import { LIMITS } from "./limits";
@@ -13,9 +14,6 @@ import {
   tableMaxSchema
 } from "./values";
 
-export const PREFLOP_ACTIONS = ["fold", "call", "raise", "shove"] as const;
-export type PreflopAction = (typeof PREFLOP_ACTIONS)[number];
-
 const bigBlindsSchema = z.number().min(0).max(LIMITS.chips);
 
 export const scenarioDraftSchema = z.object({
@@ -29,7 +27,7 @@ export const scenarioDraftSchema = z.object({
     .array(
       z.object({
         position: positionSchema,
-        type: z.enum(["open", "limp", "call", "threeBet", "shove"]),
+        type: z.enum(LINE_ACTIONS),
         sizeBb: bigBlindsSchema.nullable()
       })
     )
