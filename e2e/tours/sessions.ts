@@ -27,7 +27,7 @@ export const tour: Tour = async (guide) => {
   await guide.signIn(user);
 
   await guide.page.goto("/sessions");
-  await guide.see("sessions:reviewProgress");
+  await guide.see("hands:reviewProgress");
   await guide.checkpoint("list");
 
   await guide.page.getByText("Aria").click();
@@ -39,7 +39,7 @@ export const tour: Tour = async (guide) => {
   await guide.tap("common:back");
 
   await guide.page.getByText("Sunday turbo").click();
-  await guide.see("sessions:hands.reviewed");
+  await guide.see("hands:row.reviewed");
   await guide.checkpoint("editor");
   await guide.tap("sessions:field.date");
   await guide.checkpoint("calendar");

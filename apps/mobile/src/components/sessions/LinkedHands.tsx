@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 
-import { AppText, Badge, Button, ListRow, Panel } from "@/components/kit";
-import { useHandBrief } from "@/components/records/useHandBrief";
+import { HandRow } from "@/components/hands/HandRow";
+import { ReviewProgress } from "@/components/hands/ReviewProgress";
+import { AppText, Button, Column } from "@/components/kit";
 import { useSessionHands } from "@/hooks/sessions/useSessionHands";
-
-import { SessionReviewLine } from "./SessionReviewLine";
 
 export interface HandLinks {
   onOpenHand: (handId: string) => void;
@@ -13,22 +12,19 @@ export interface HandLinks {
 
 export function LinkedHands({ sessionId, onOpenHand, onAddHand }: HandLinks & { sessionId: string }) {
   const { t } = useTranslation("sessions");
-  const briefOf = useHandBrief();
   const hands = useSessionHands().get(sessionId) ?? [];
 
   return (
-    <Panel title={t("hands.title")}>
+    <Column gap="sm">
+      <AppText variant="heading" role="heading">
+        {t("hands.title")}
+      </AppText>
       {hands.length === 0 && <AppText tone="muted">{t("hands.none")}</AppText>}
-      <SessionReviewLine hands={hands} />
+      <ReviewProgress hands={hands} />
       {hands.map((hand) => (
-        <ListRow
-          key={hand.id}
-          {...briefOf(hand)}
-          trailing={hand.reviewed ? <Badge tone="positive" label={t("hands.reviewed")} /> : undefined}
-          onPress={() => onOpenHand(hand.id)}
-        />
+        <HandRow key={hand.id} hand={hand} onPress={onOpenHand} />
       ))}
       <Button kind="secondary" icon="plus" label={t("hands.add")} onPress={onAddHand} />
-    </Panel>
+    </Column>
   );
 }

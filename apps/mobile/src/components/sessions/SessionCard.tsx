@@ -1,13 +1,12 @@
 import { sessionResult } from "@trainer/shared/rules";
 import { useTranslation } from "react-i18next";
 
+import { ReviewProgress } from "@/components/hands/ReviewProgress";
 import { AppText, Badge, Column, Row, Tappable, toneOfResult, useSurfaces } from "@/components/kit";
 import { RecordMarks } from "@/components/records";
 import type { ListedSession } from "@/hooks/sessions/useSessionList";
 import { useFormat } from "@/i18n";
 import { space } from "@/theme";
-
-import { SessionReviewLine } from "./SessionReviewLine";
 
 export function SessionCard({
   session,
@@ -41,7 +40,7 @@ export function SessionCard({
             <AppText variant="small">{fieldSize ? t("placeOfField", { place, fieldSize }) : place}</AppText>
           )}
         </Row>
-        <SessionReviewLine hands={hands} />
+        <ReviewProgress hands={hands} />
         <RecordMarks kind="session" id={session.id} isReadOnly={isReadOnly} />
       </Column>
     </Tappable>

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { AppText, Column, ProgressLine } from "@/components/kit";
 import { useAccount } from "@/hooks/account/useAccount";
 
-/** How many of a session's hands are reviewed, or just how many it has on a plan that cannot mark them. */
-export function SessionReviewLine({ hands }: { hands: readonly RecordOf<"hand">[] }) {
-  const { t } = useTranslation("sessions");
+/** How many of these hands are reviewed, or just how many there are on a plan that cannot mark them. */
+export function ReviewProgress({ hands }: { hands: readonly RecordOf<"hand">[] }) {
+  const { t } = useTranslation("hands");
   const { allows } = useAccount();
   if (hands.length === 0) return null;
 
