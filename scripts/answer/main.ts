@@ -7,6 +7,7 @@ import { answerHand } from "./hand";
 import { answerIcm } from "./icm";
 import { answerPushFold } from "./pushFold";
 import { answerRisk } from "./risk";
+import { answerScenario } from "./scenario";
 import { answerStage } from "./stage";
 
 const ANSWERERS: Record<string, (question: never) => object> = {
@@ -16,6 +17,7 @@ const ANSWERERS: Record<string, (question: never) => object> = {
   icm: answerIcm,
   pushfold: answerPushFold,
   risk: answerRisk,
+  scenario: answerScenario,
   stage: answerStage
 };
 

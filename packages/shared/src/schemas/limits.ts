@@ -7,6 +7,7 @@ export const LIMITS = {
   notesLength: 10_000,
   tagLength: 40,
   leakLength: 80,
+  scenarioTextLength: 500,
   tagsPerHand: 20,
   actionsPerHand: 200,
   chips: 1_000_000_000_000,

@@ -1,0 +1,1 @@
+export { ASSUMPTIONS, readScenario, type Assumption, type ScenarioReading } from "./readScenario";

@@ -1,0 +1,124 @@
+import { RANKS } from "@trainer/engine/cards";
+
+import { isKind, type Meaning, type Token } from "./tokens";
+
+/** Joins the tokens that start a list into one meaning, and says how many it used. */
+type Phrase = (tokens: Token[], before: Token | undefined) => [meaning: Meaning, used: number] | null;
+
+const isRound = (value: number): boolean => value >= 20 && value % 10 === 0;
+
+const compoundNumber: Phrase = ([first, second, third]) => {
+  if (!isKind(first, "number")) return null;
+  if (isKind(second, "half")) return [{ kind: "number", value: first.value + 0.5 }, 2];
+  const [next, used] = isKind(second, "and") ? [third, 3] : [second, 2];
+  // Only words add up: "20 9-max" is two figures.
+  if (!isKind(next, "number") || next.end - next.start < 3 || first.end - first.start < 3) return null;
+  if (next.value === 100 && first.value < 10) return [{ kind: "number", value: first.value * 100 }, used];
+  const adds = isRound(first.value) && next.value < (first.value < 100 ? 10 : 100);
+  return adds ? [{ kind: "number", value: first.value + next.value }, used] : null;
+};
+
+const tableSize: Phrase = ([first, second, third]) => {
+  if (isKind(first, "tableOf") && isKind(second, "number")) {
+    return [{ kind: "table", seats: second.value }, isKind(third, "seats") ? 3 : 2];
+  }
+  // "40 players left" is the field, not the table.
+  const isField = (count: number): boolean => count > 10;
+  if (isKind(first, "left") && isKind(second, "number") && !isField(second.value)) {
+    return [{ kind: "table", seats: second.value }, isKind(third, "seats") ? 3 : 2];
+  }
+  if (!isKind(first, "number") || !isKind(second, "seats", "left") || isField(first.value)) return null;
+  return [{ kind: "table", seats: first.value }, isKind(third, "left") ? 3 : 2];
+};
+
+const amount: Phrase = ([first, second, third], before) => {
+  if (isKind(first, "times") && isKind(second, "number") && !isKind(before, "number")) {
+    return [{ kind: "amount", value: second.value, unit: "times" }, 2];
+  }
+  if (!isKind(first, "number")) return null;
+  if (isKind(second, "times")) return [{ kind: "amount", value: first.value, unit: "times" }, 2];
+  const isUnit = isKind(second, "bigBlinds") || (isKind(second, "position") && second.position === "BB");
+  if (!isUnit) return null;
+  const half = isKind(third, "half");
+  return [{ kind: "amount", value: first.value + (half ? 0.5 : 0), unit: "bigBlinds" }, half ? 3 : 2];
+};
+
+function rankIn(token: Token | undefined): string | undefined {
+  if (isKind(token, "rank")) return token.rank;
+  return isKind(token, "number") && token.value <= 10 ? RANKS[token.value - 2] : undefined;
+}
+
+/** Two ranks that were typed as one figure, such as 76. */
+function ranksIn(token: Token | undefined): string | undefined {
+  if (isKind(token, "hand")) return token.hand.length === 2 ? token.hand : undefined;
+  const digits = isKind(token, "number") ? String(token.value).replace("10", "T") : "";
+  return /^[2-9T]{2}$/.test(digits) ? digits : undefined;
+}
+
+const card: Phrase = ([first, second], before) => {
+  const [rank, suit] = isKind(first, "suit") ? [rankIn(second), first] : [rankIn(first), second];
+  // In "ace king of hearts" the suit belongs to both.
+  if (rank === undefined || !isKind(suit, "suit") || (suit === second && isKind(before, "rank"))) return null;
+  return [{ kind: "card", card: rank + suit.suit }, 2];
+};
+
+const twoCards: Phrase = ([first, second, third]) => {
+  const [other, used] = isKind(second, "and", "stop") ? [third, 3] : [second, 2];
+  return isKind(first, "card") && isKind(other, "card")
+    ? [{ kind: "hand", hand: first.card + other.card }, used]
+    : null;
+};
+
+const pocketPair: Phrase = ([first, second]) => {
+  const other = isKind(first, "pair") ? second : isKind(second, "pair") ? first : undefined;
+  const rank = rankIn(other);
+  const hand = rank ? rank + rank : ranksIn(other);
+  return hand && hand[0] === hand[1] ? [{ kind: "hand", hand }, 2] : null;
+};
+
+const twoRanks: Phrase = ([first, second, third]) => {
+  const [high, low] = [rankIn(first), rankIn(second)];
+  const isHand =
+    isKind(first, "rank") || isKind(second, "rank") || isKind(third, "suited", "offsuit", "suit");
+  return high && low && isHand ? [{ kind: "hand", hand: high + low }, 2] : null;
+};
+
+const suitedness: Phrase = ([first, second]) => {
+  const [ranks, suits] = ranksIn(first) ? [ranksIn(first), second] : [ranksIn(second), first];
+  if (ranks === undefined) return null;
+  if (isKind(suits, "suit"))
+    return [{ kind: "hand", hand: ranks[0] + suits.suit + ranks[1] + suits.suit }, 2];
+  return isKind(suits, "suited", "offsuit") ? [{ kind: "hand", hand: ranks + suits.kind[0] }, 2] : null;
+};
+
+/** "Open shoves" and "开池加注" are one action, and the more telling word names it. */
+const TELLING = ["raise", "open", "threeBet", "shove", "call", "limp"];
+const doubleVerb: Phrase = ([first, second, third]) => {
+  const [next, used] = isKind(second, "to") ? [third, 3] : [second, 2];
+  if (!isKind(first, "action") || !isKind(next, "action")) return null;
+  const { type } = TELLING.indexOf(first.type) > TELLING.indexOf(next.type) ? first : next;
+  return [{ kind: "action", type, minimum: first.minimum ?? next.minimum }, used];
+};
+
+function joinAll(tokens: Token[], phrase: Phrase): Token[] {
+  const joined = [...tokens];
+  for (let index = 0; index < joined.length;) {
+    const found = phrase(joined.slice(index, index + 3), joined[index - 1]);
+    if (!found) index++;
+    else
+      joined.splice(index, found[1], {
+        ...found[0],
+        start: joined[index].start,
+        end: joined[index + found[1] - 1].end
+      });
+  }
+  return joined;
+}
+
+/** Joins words into figures, table sizes, hands and actions, and drops the words that only fill a sentence. */
+export function joinPhrases(tokens: Token[]): Token[] {
+  // These need their words side by side: "99 in the big blind" is no stack.
+  const figures = [compoundNumber, tableSize, amount].reduce(joinAll, tokens);
+  const telling = figures.filter(({ kind }) => kind !== "filler");
+  return [card, twoCards, pocketPair, twoRanks, suitedness, doubleVerb].reduce(joinAll, telling);
+}
