@@ -1,4 +1,4 @@
-import { controlHeight, space } from "@/theme";
+import { controlHeight, space, type Tone } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Row } from "./Flex";
@@ -12,13 +12,22 @@ interface ChipProps extends TappableProps {
   /** For a label in a script that the language's own font lacks. */
   fontFamily?: string;
   icon?: IconName;
+  tone?: Tone;
   /** Given, the chip is a switch; left out, it is a small button. */
   selected?: boolean;
 }
 
-export function Chip({ label, fontFamily, icon, selected, style, ...rest }: ChipProps) {
+export function Chip({
+  label,
+  fontFamily,
+  icon,
+  tone: ownTone = "text",
+  selected,
+  style,
+  ...rest
+}: ChipProps) {
   const surfaces = useSurfaces();
-  const tone = selected ? "accentText" : "text";
+  const tone = selected ? "accentText" : ownTone;
   return (
     <Tappable
       role={selected === undefined ? "button" : "checkbox"}

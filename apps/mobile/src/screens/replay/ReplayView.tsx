@@ -1,0 +1,90 @@
+import type { RecordOf } from "@trainer/shared/schemas";
+import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip, Column, IconButton, Row } from "@/components/kit";
+import { ChapterTabs } from "@/components/replay/ChapterTabs";
+import { MomentPanel } from "@/components/replay/MomentPanel";
+import { ReplayBar } from "@/components/replay/ReplayBar";
+import { ReplaySheets, type OpenSheet, type ReplayExits } from "@/components/replay/ReplaySheets";
+import { Transport } from "@/components/replay/Transport";
+import { PokerTable } from "@/components/table";
+import { useReplay } from "@/hooks/replay/useReplay";
+import { useFormat } from "@/i18n";
+import { Screen, useIsWide } from "@/layout";
+import { space } from "@/theme";
+import { equityText } from "@/utilities/replay/equityText";
+import { stakesText } from "@/utilities/replay/handText";
+import { chapterAt } from "@/utilities/replay/timeline";
+
+interface ReplayViewProps extends ReplayExits {
+  hand: RecordOf<"hand">;
+  /** The index of the action to open at. */
+  firstAction?: number;
+}
+
+export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
+  const { t } = useTranslation(["replay", "editor"]);
+  const format = useFormat();
+  const isWide = useIsWide();
+  const replay = useReplay(hand, firstAction);
+  const { timeline, step, isAtEnd, isPlaying, moveTo, togglePlay, equities } = replay;
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+
+  const open = useCallback(
+    (opened: OpenSheet) => {
+      moveTo((now) => now);
+      setSheet(opened);
+    },
+    [moveTo]
+  );
+  const header = useMemo(
+    () => ({
+      title: t(`editor:source.${hand.source}`),
+      subtitle: stakesText({ t, format }, hand),
+      actions: (
+        <>
+          <Chip
+            {...(hand.reviewed && { icon: "check", tone: "positive" })}
+            label={hand.reviewed ? t("review.done") : t("review.open")}
+            onPress={() => open({ name: "review" })}
+          />
+          <IconButton icon="more" label={t("details.open")} onPress={() => open({ name: "details" })} />
+        </>
+      )
+    }),
+    [t, format, hand, open]
+  );
+  const seatNote = (seat: number) => {
+    const equity = equities?.bySeat.get(seat);
+    return equities && equity !== undefined ? equityText(format, equity, equities.approximate) : undefined;
+  };
+
+  const Layout = isWide ? Row : Column;
+  return (
+    <Screen fixed wide {...header} onBack={exits.onBack}>
+      <ReplayBar replay={replay} />
+      <Layout fill gap="none" align="stretch">
+        <PokerTable
+          frame={replay.frame}
+          heroSeat={hand.heroSeat}
+          unit={replay.unit}
+          formatAmount={hand.currency === null ? undefined : replay.amounts.plain}
+          revealAll={replay.revealAll}
+          seatNote={seatNote}
+        />
+        <Column gap="none" justify="center" style={[CONTROLS, isWide && SIDEBAR]}>
+          <MomentPanel replay={replay} onOpen={open} />
+          <Column gap="sm">
+            <ChapterTabs current={chapterAt(timeline, step)} {...{ hand, timeline, moveTo }} />
+            <Transport isAtStart={step === 0} {...{ timeline, isAtEnd, isPlaying, moveTo, togglePlay }} />
+          </Column>
+        </Column>
+      </Layout>
+      {sheet && <ReplaySheets sheet={sheet} replay={replay} onClose={() => setSheet(null)} {...exits} />}
+    </Screen>
+  );
+}
+
+const CONTROLS = { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm };
+const SIDEBAR = { width: 360 };
