@@ -21,7 +21,9 @@ export interface Solution {
 }
 
 /** By the number of seats behind. A round costs more with each, and matters less as ranges narrow. */
-export const REFINING_ROUNDS = [0, 24, 4, 2, 1, 1, 1, 1, 1];
+const REFINING_ROUNDS = [0, 24, 4, 2, 1, 1, 1, 1, 1];
+/** At first a class moves only for a gain of this much equity, since the callers have yet to answer. */
+const FIRST_MARGIN = 0.005;
 
 function answerStandardShove(game: ShoveGame, classCount: number): RoughSolution {
   const typicalShove = CLASSES_BY_SHOVE_VALUE[classCount >> 1];
@@ -64,7 +66,7 @@ export function refine(game: ShoveGame, ifFold: number, rough: RoughSolution): S
   const swing = shoverWins[game.shover] - callerWins[game.shover];
   for (let round = 0; round < rounds; round++) {
     const step = Math.min(1, 2 / (round + 1));
-    const margin = (0.005 * swing) / (round + 1) ** 2;
+    const margin = (FIRST_MARGIN * swing) / (round + 1) ** 2;
     for (let index = 0; round > 0 && index < calls.length; index++) {
       const best = classesBeating(shove, rough.equitiesToCall[index]);
       for (let handClass = 0; handClass < CLASS_COUNT; handClass++) {

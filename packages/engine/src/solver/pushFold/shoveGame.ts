@@ -59,27 +59,30 @@ export function uncontestedValues(table: PostedTable, winner: number): number[] 
   return table.valuesOf(winner, Math.max(0, chipsOfPair(table, winner, bystander) - kept), bystander, kept);
 }
 
+/** By seat: the values when two seats put in their stakes and the first wins. */
+function duelValues(table: PostedTable, stakes: number[], winner: number, loser: number): number[] {
+  const { stacks, contributions: postedChips, deadMoney } = table.posted;
+  const contributions = postedChips.slice();
+  contributions[winner] = stakes[winner];
+  contributions[loser] = stakes[loser];
+  const winnerBehind = stacks[winner] + postedChips[winner] - stakes[winner];
+  const loserBehind = stacks[loser] + postedChips[loser] - stakes[loser];
+  // What all-in blinds keep comes out of the main pot and the loser's side pot alike.
+  const pots = Math.max(0, chipsOfPair(table, winner, loser) - winnerBehind - loserBehind);
+  const largerStake = Math.max(stakes[winner], stakes[loser]);
+  const winnerShare =
+    potWithin(stakes[winner], contributions, deadMoney) / potWithin(largerStake, contributions, deadMoney);
+  const won = pots * winnerShare;
+  return table.valuesOf(winner, winnerBehind + won, loser, loserBehind + pots - won);
+}
+
 function duelOf(table: PostedTable, stakes: number[], shover: number, caller: number): Duel {
-  const { posted, valuesOf } = table;
-  const chips = chipsOfPair(table, shover, caller);
-  const contributions = posted.contributions.slice();
-  contributions[shover] = stakes[shover];
-  contributions[caller] = stakes[caller];
-
-  function valuesAfter(winner: number, loser: number): number[] {
-    const behind = posted.stacks[loser] + posted.contributions[loser] - stakes[loser];
-    const beyondReach =
-      potWithin(stakes[loser], contributions, 0) - potWithin(stakes[winner], contributions, 0);
-    const loserStack = behind + Math.max(0, beyondReach);
-    return valuesOf(winner, Math.max(0, chips - loserStack), loser, loserStack);
-  }
-
   return {
     caller,
     stake: stakes[caller],
-    isForced: stakes[caller] <= posted.contributions[caller],
-    shoverWins: valuesAfter(shover, caller),
-    callerWins: valuesAfter(caller, shover)
+    isForced: stakes[caller] <= table.posted.contributions[caller],
+    shoverWins: duelValues(table, stakes, shover, caller),
+    callerWins: duelValues(table, stakes, caller, shover)
   };
 }
 

@@ -3,7 +3,7 @@ import { CLASS_COUNT, hasKnownSuit, parseCard, seededRandom } from "../../cards"
 import type { Sliced } from "../../slices";
 import { liveSeats } from "../showdowns";
 import { allInChoiceOf, type AllInChoice } from "./allInChoice";
-import { valueChoices } from "./playOuts";
+import { valueChoices, type ChoiceValues } from "./playOuts";
 import { decisionsIfAllFold, playTree, type PlayNode } from "./playTree";
 import type { PolicyAt } from "./policyMoves";
 import { priceHand, type PricedHand } from "./pricedHand";
@@ -28,6 +28,7 @@ export interface AllInVerdict {
 const CLOSE_BB = 0.15;
 const CLOSE_SHARE_OF_STAKE = 0.01;
 const CLOSE_STANDARD_ERRORS = 3;
+const ERROR_SHARE_OF_GAP = 0.05;
 /** Beyond this chance of betting after the flop, the value of going in is a guess. */
 const MOST_UNFINISHED = 0.15;
 /** Fixed, so that a hand always gets the same verdict. */
@@ -38,6 +39,15 @@ function closeMargin({ log, startStacks, prizeOf }: PricedHand, stake: number): 
   const chips = Math.max(CLOSE_BB * log.bigBlind, CLOSE_SHARE_OF_STAKE * stake);
   const richer = startStacks.map((stack, seat) => (seat === log.heroSeat ? stack + chips : stack));
   return prizeOf(richer) - prizeOf(startStacks);
+}
+
+/** Whether more deals could no longer change the judgement, or the cost by much. */
+function isSettled({ foldValue, allInValue, error, unfinishedShare }: ChoiceValues, margin: number): boolean {
+  const allowed = Math.max(
+    margin / CLOSE_STANDARD_ERRORS,
+    ERROR_SHARE_OF_GAP * Math.abs(allInValue - foldValue)
+  );
+  return error <= allowed || unfinishedShare > MOST_UNFINISHED;
 }
 
 function rangesToShow(
@@ -82,12 +92,13 @@ function* judgeAction(
   const ifFold = playTree(hand, policyAt, actionIndex, { type: "fold", to: 0 });
   yield;
   const ifAllIn = playTree(hand, policyAt, actionIndex, allInMove);
-  const values = yield* valueChoices(ifFold, ifAllIn, deal, random);
+  const margin = closeMargin(hand, stake);
+  const values = yield* valueChoices({ ifFold, ifAllIn }, deal, random, (soFar) => isSettled(soFar, margin));
   if (values === null || values.unfinishedShare > MOST_UNFINISHED) return null;
 
   const { foldValue, allInValue, error } = values;
   const gain = chose === "allIn" ? allInValue - foldValue : foldValue - allInValue;
-  const isClose = Math.abs(gain) <= Math.max(closeMargin(hand, stake), CLOSE_STANDARD_ERRORS * error);
+  const isClose = Math.abs(gain) <= Math.max(margin, CLOSE_STANDARD_ERRORS * error);
   return {
     actionIndex,
     kind,

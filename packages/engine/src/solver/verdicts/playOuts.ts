@@ -7,7 +7,8 @@ import { preflopWinChance } from "../preflopEquity";
 import type { Decision, Ending, PlayNode } from "./playTree";
 import type { TableDeal } from "./tableDeals";
 
-const DEALS = 6000;
+const DEALS_PER_BATCH = 4000;
+const MOST_DEALS = 24_000;
 const DEALS_PER_SLICE = 30;
 
 /** In payout units. */
@@ -66,18 +67,21 @@ function* playToEnding(root: PlayNode, classes: number[], random: RandomSource):
   return node;
 }
 
-/** Plays both of the hero's choices out on the same deals. Null if no deal fits what the opponents have done. */
+/**
+ * Plays both of the hero's choices out on the same deals, in batches until the values are precise enough.
+ * Null if no deal fits what the opponents have done.
+ */
 export function* valueChoices(
-  ifFold: PlayNode,
-  ifAllIn: PlayNode,
+  { ifFold, ifAllIn }: { ifFold: PlayNode; ifAllIn: PlayNode },
   deal: TableDeal,
-  random: RandomSource
+  random: RandomSource,
+  isPreciseEnough: (values: ChoiceValues) => boolean
 ): Sliced<ChoiceValues | null> {
   let foldSum = 0;
   let gainSum = 0;
   let squareSum = 0;
   let unfinished = 0;
-  for (let count = 0; count < DEALS; count++) {
+  for (let count = 1; ; count++) {
     if (count % DEALS_PER_SLICE === 0) yield;
     if (!deal.redeal()) return null;
     const foldPrize = prizeAt(yield* playToEnding(ifFold, deal.classes, random), deal, random);
@@ -87,11 +91,14 @@ export function* valueChoices(
     gainSum += gain;
     squareSum += gain * gain;
     if (ending.isUnfinished) unfinished++;
+    if (count % DEALS_PER_BATCH !== 0) continue;
+
+    const values = {
+      foldValue: foldSum / count,
+      allInValue: (foldSum + gainSum) / count,
+      error: Math.sqrt(Math.max(0, squareSum - (gainSum * gainSum) / count)) / count,
+      unfinishedShare: unfinished / count
+    };
+    if (count >= MOST_DEALS || isPreciseEnough(values)) return values;
   }
-  return {
-    foldValue: foldSum / DEALS,
-    allInValue: (foldSum + gainSum) / DEALS,
-    error: Math.sqrt(Math.max(0, squareSum - (gainSum * gainSum) / DEALS)) / DEALS,
-    unfinishedShare: unfinished / DEALS
-  };
 }
