@@ -13,7 +13,8 @@ function seatFaults({ tableMax, heroPosition, villainStacksBb, actionLine }: Sce
   const faults = [...named]
     .filter((position) => !seated.includes(position))
     .map((position): ScenarioFault => ({ code: "noSuchPosition", position }));
-  if (villainStacksBb.length !== tableMax - 1) faults.push({ code: "villainCount" });
+  if (seated.includes(heroPosition) && villainStacksBb.length !== tableMax - 1)
+    faults.push({ code: "villainCount" });
   return faults;
 }
 

@@ -24,7 +24,9 @@ function sizedDeed(tokens: Token[], figure: Figure, deeds: Deed[]): Deed | undef
   const follows = (deed: Deed): boolean =>
     before === deed.action ||
     (deed.actor === before && before !== undefined && before.start > deed.action.start);
-  const deed = deeds.find(follows) ?? deeds.find(({ action }) => action === next);
+  const precedes = ({ action, actor }: Deed): boolean =>
+    action === next || (actor === next && action === tokens[index + 2] && figure.value <= LARGEST_OPEN_BB);
+  const deed = deeds.find(follows) ?? deeds.find(precedes);
   if (!deed || deed.action.type === "limp" || deed.action.type === "call") return undefined;
   const isStated = isKind(word, "to") || (isKind(figure, "amount") && figure.unit === "times");
   const isOpen = deed === deeds[0] && (deed.action.type === "open" || deed.action.type === "raise");

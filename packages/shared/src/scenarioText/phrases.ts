@@ -69,6 +69,15 @@ const twoCards: Phrase = ([first, second, third]) => {
     : null;
 };
 
+/** 对 is a pair beside a rank, and "against" between two seats. */
+const seatAgainstSeat: Phrase = ([first, second], before) =>
+  isKind(first, "pair") &&
+  first.end - first.start === 1 &&
+  isKind(before, "position") &&
+  isKind(second, "position")
+    ? [{ kind: "versus" }, 1]
+    : null;
+
 const pocketPair: Phrase = ([first, second]) => {
   const other = isKind(first, "pair") ? second : isKind(second, "pair") ? first : undefined;
   const rank = rankIn(other);
@@ -120,5 +129,8 @@ export function joinPhrases(tokens: Token[]): Token[] {
   // These need their words side by side: "99 in the big blind" is no stack.
   const figures = [compoundNumber, tableSize, amount].reduce(joinAll, tokens);
   const telling = figures.filter(({ kind }) => kind !== "filler");
-  return [card, twoCards, pocketPair, twoRanks, suitedness, doubleVerb].reduce(joinAll, telling);
+  return [card, twoCards, seatAgainstSeat, pocketPair, twoRanks, suitedness, doubleVerb].reduce(
+    joinAll,
+    telling
+  );
 }

@@ -70,11 +70,12 @@ export const ENGLISH: Lexicon = {
     pair: "pockets?( pair)?|pair",
     suited: "suited",
     offsuit: "off( suit(ed)?)?|unsuited",
-    fold: "(every(one|body) (else )?|all )?fold(s|ed|ing)?( a?round)?|first (in|to act)|unopened",
+    fold: "fold(s|ed|ing)?",
     filler: `a|an|the|in|on|at|of|from|into|is|am|are|was|be|it|it's|'s|as|also|too|only|just|now|already|there|
       this|that|what|how|should|do|does|can|would|like|want|please|let's|give|make|create|generate|set up|
       drill|practi[cs]e|train(ing)?|study|play(ing)?|spots?|scenario|situation|hands?|cards|table|tournament|mtt|
       stage|position|seat(ed)?|sit(s|ting)?|pre( flop)?|action|title|win|turbo|about|around|during|goes|went|
-      moves|comes|or|if|before|acts?|turn|first|next|pot|icm|short|random|any two`
+      moves|comes|or|if|before|acts?|turn|first|next|pot|icm|short|random|any two|
+      (every(one|body) (else )?|all )fold(s|ed)?|fold(s|ed)? (a?round|to)|unopened`
   }
 };

@@ -2,6 +2,7 @@ import { counting, type Lexicon } from "./lexicon";
 
 const MONEY = "(los |el )?(premios|dinero|cobros|itm)";
 const ENDINGS = "(a|an|o|ar|ado|ando)";
+const FOLDS = `(se (han )?(retira|tira)(n|ron|do)?|folde${ENDINGS}|no van?|pasan)`;
 
 export const SPANISH: Lexicon = {
   positions: {
@@ -56,7 +57,7 @@ export const SPANISH: Lexicon = {
   },
   suits: { s: "picas?|espadas?", h: "corazon(es)?", d: "diamantes?", c: "trebol(es)?" },
   markers: {
-    hero: "yo|mis?|estoy|soy|tengo|llevo|heroe|conmigo",
+    hero: "yo|mis?|estoy|soy|tengo|llevo|hago|voy|debo|deberia|heroe|conmigo",
     villain: "villanos?|rival(es)?|oponentes?|alguien|todos|los demas|el resto",
     versus: "contra|ante|frente al?|tras|enfrent(o|ando)",
     defend: "defensa|defender|defiendo|defendiendo",
@@ -74,12 +75,11 @@ export const SPANISH: Lexicon = {
     pair: "par(eja)?( de (mano|bolsillo))?",
     suited: "(del )?mismo palo|suitead[oa]s?|de color",
     offsuit: "(distinto|diferente) palo|palos (distintos|diferentes)",
-    fold: `(todos |los demas )?(se (han )?(retira|tira)(n|ron|do)?|folde${ENDINGS}|no van?|pasan)|
-      nadie (ha )?(abre|abierto|entra(do)?)|primero en hablar`,
+    fold: FOLDS,
     filler: `el|la|los|las|un|una|de|del|al|en|desde|sobre|que|se|le|lo|su|es|esta|estamos|somos|hay|ya|solo|
-      tambien|si|o|como|hace|hacen|hago|hacer|ha|va|voy|debo|deberia|quiero|quisiera|dame|crea|genera|por favor|
+      tambien|si|o|como|hace|hacen|hacer|ha|va|quiero|quisiera|dame|crea|genera|por favor|
       practicar|entrenar|estudiar|jugar|juego|jugando|situacion|escenario|ejercicio|mano|cartas|mesa|torneo|fase|
       posicion|titulo|sentado|llega|viene|toca|toque|hablar|antes|primero|directo|directamente|plena|durante|bote|
-      jugador`
+      jugador|(todos|los demas) ${FOLDS}|nadie (ha )?(abre|abierto|entra(do)?)`
   }
 };
