@@ -8,13 +8,15 @@ interface CardRowProps {
   cards: readonly (CardText | null)[];
   cardWidth?: number;
   cardHeight?: number;
+  /** For a hand that has been folded. */
+  dimmed?: boolean;
 }
 
-export function CardRow({ cards, cardWidth = 28, cardHeight }: CardRowProps) {
+export function CardRow({ cards, cardWidth = 28, cardHeight, dimmed }: CardRowProps) {
   return (
     <View style={{ flexDirection: "row", gap: cardWidth * 0.08 }}>
       {cards.map((card, index) => (
-        <PlayingCard key={index} card={card} width={cardWidth} height={cardHeight} />
+        <PlayingCard key={index} card={card} width={cardWidth} height={cardHeight} dimmed={dimmed} />
       ))}
     </View>
   );

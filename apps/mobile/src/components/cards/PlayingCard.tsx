@@ -17,12 +17,14 @@ interface PlayingCardProps {
   card: CardText | null;
   width: number;
   height?: number;
+  dimmed?: boolean;
 }
 
 export const PlayingCard = memo(function PlayingCard({
   card,
   width,
-  height = width * CARD_SHAPE
+  height = width * CARD_SHAPE,
+  dimmed
 }: PlayingCardProps) {
   const { t } = useTranslation("table");
   const words = usePokerWords();
@@ -33,11 +35,16 @@ export const PlayingCard = memo(function PlayingCard({
     return <View accessible role="img" aria-label={t("felt.faceDown")} style={[styles.back, shape]} />;
 
   const suit = card[1] as SuitLetter;
-  const colour = palette[SUIT_LOOKS[suit].colour];
+  const colour = palette[dimmed ? "muted" : SUIT_LOOKS[suit].colour];
   const rankSize = height * 0.48;
   const margin = width * 0.08;
   return (
-    <View accessible role="img" aria-label={words.cardName(card)} style={[styles.face, shape]}>
+    <View
+      accessible
+      role="img"
+      aria-label={words.cardName(card)}
+      style={[styles.face, dimmed && styles.dimmed, shape]}
+    >
       <AppText
         bold
         allowFontScaling={false}
@@ -55,5 +62,6 @@ export const PlayingCard = memo(function PlayingCard({
 const useStyles = themedStyles((palette) => ({
   face: { backgroundColor: palette.cardFace, borderWidth: 1, borderColor: palette.cardEdge },
   back: { backgroundColor: palette.cardBack, borderWidth: 1.5, borderColor: palette.cardEdge },
+  dimmed: { backgroundColor: palette.card, borderColor: palette.border },
   suit: { position: "absolute" }
 }));

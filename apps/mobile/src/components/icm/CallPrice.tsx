@@ -1,16 +1,11 @@
+import type { AllInPrice } from "@trainer/engine/solver";
 import { useTranslation } from "react-i18next";
 
 import { Panel, StatLine } from "@/components/kit";
 import { useFormat } from "@/i18n";
 
-/** The equity that calling an all-in needs. */
-export interface Price {
-  forChips: number;
-  underIcm: number | null;
-}
-
 /** Gives "You need 58%, not 44%", or the one figure where the two agree. */
-export function usePriceSentence(): (price: Price) => string {
+export function usePriceSentence(): (price: AllInPrice) => string {
   const { t } = useTranslation("icm");
   const format = useFormat();
   return ({ forChips, underIcm }) => {
@@ -20,7 +15,7 @@ export function usePriceSentence(): (price: Price) => string {
   };
 }
 
-export function PricePanel({ price: { forChips, underIcm } }: { price: Price }) {
+export function PricePanel({ price: { forChips, underIcm } }: { price: AllInPrice }) {
   const { t } = useTranslation("icm");
   const format = useFormat();
   return (

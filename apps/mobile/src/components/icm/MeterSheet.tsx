@@ -1,12 +1,13 @@
 import type { HandLog } from "@trainer/engine/betting";
 import { fieldOf, HIGH_RISK_ABOVE, MEDIUM_RISK_FROM, type HandMeterReading } from "@trainer/engine/icm";
+import type { AllInPrice } from "@trainer/engine/solver";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Notice, Panel, Sheet, StatLine } from "@/components/kit";
 import { useFormat } from "@/i18n";
 import { meterReason, playersIn } from "@/utilities/icm/meterReason";
 
-import { PricePanel, type Price } from "./CallPrice";
+import { PricePanel } from "./CallPrice";
 import { EquityBars } from "./EquityBars";
 import { PayoutLadder } from "./PayoutLadder";
 import { BAND_TONES } from "./RiskMeter";
@@ -18,7 +19,7 @@ interface MeterSheetProps {
   reading: HandMeterReading;
   seatName: (seat: number) => string;
   /** Where the hero faces an all-in. */
-  price?: Price | null;
+  price?: AllInPrice | null;
 }
 
 export function MeterSheet({ visible, onClose, log, reading, seatName, price }: MeterSheetProps) {

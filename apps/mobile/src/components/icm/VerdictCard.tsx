@@ -1,5 +1,5 @@
 import { classOf, hasKnownSuit, parseCard, rangeShare, type CardText } from "@trainer/engine/cards";
-import type { RecordOf } from "@trainer/shared/schemas";
+import type { AllInVerdict } from "@trainer/engine/solver";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,16 +9,14 @@ import { RangeGrid, type RangeLayer } from "@/components/ranges/RangeGrid";
 import { useFormat } from "@/i18n";
 import type { Tone } from "@/theme";
 
-type Verdict = RecordOf<"hand">["allInVerdicts"][number];
-
-export const JUDGEMENT_TONES: Record<Verdict["judgement"], Tone> = {
+export const JUDGEMENT_TONES: Record<AllInVerdict["judgement"], Tone> = {
   right: "positive",
   close: "warning",
   mistake: "danger"
 };
 
 interface VerdictCardProps {
-  verdict: Verdict;
+  verdict: AllInVerdict;
   holeCards: CardText[];
   seatName: (seat: number) => string;
 }

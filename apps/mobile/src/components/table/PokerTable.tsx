@@ -103,7 +103,9 @@ function TableTop({
               stack={stackOf(player)}
               depth={unit === "both" && chips ? format.bigBlinds(chips / frame.bigBlind) : undefined}
               cards={((isHero || shown || revealAll) && player.cards?.join(" ")) || undefined}
-              deed={lastAction && !shown ? (lastAction.allIn ? "allIn" : lastAction.type) : undefined}
+              deed={
+                lastAction && !shown && won === 0 ? (lastAction.allIn ? "allIn" : lastAction.type) : undefined
+              }
               note={seatNote?.(seat)}
               onPress={onSeatPress}
             />

@@ -60,7 +60,7 @@ export const Seat = memo(function Seat({ seat, box, cards, deed, note, onPress, 
         }
       ]}
     >
-      <FeltText bold size={10 * scale} tone={tagTone}>
+      <FeltText bold={deed !== "fold"} size={10 * scale} tone={tagTone}>
         {tagWord}
       </FeltText>
     </View>
@@ -68,13 +68,12 @@ export const Seat = memo(function Seat({ seat, box, cards, deed, note, onPress, 
 
   const content = isHero ? (
     <View style={styles.hero}>
-      <View style={mood === "folded" && styles.mucked}>
-        <CardRow
-          cards={faces ?? FACE_DOWN}
-          cardWidth={Math.min(box.height * 0.74, 47 * scale)}
-          cardHeight={box.height}
-        />
-      </View>
+      <CardRow
+        dimmed={mood === "folded"}
+        cards={faces ?? FACE_DOWN}
+        cardWidth={Math.min(box.height * 0.74, 47 * scale)}
+        cardHeight={box.height}
+      />
       <View style={styles.heroPlate}>
         {tag}
         <SeatPlate {...plate} name={name} />
@@ -84,13 +83,12 @@ export const Seat = memo(function Seat({ seat, box, cards, deed, note, onPress, 
     <>
       <View style={[styles.strip, { height: overPlate, gap: 2 * scale }]}>
         {faces ? (
-          <View style={mood === "folded" && styles.mucked}>
-            <CardRow
-              cards={faces}
-              cardWidth={Math.min(overPlate * 0.9, (note ? 21 : 28) * scale)}
-              cardHeight={overPlate}
-            />
-          </View>
+          <CardRow
+            dimmed={mood === "folded"}
+            cards={faces}
+            cardWidth={Math.min(overPlate * 0.9, (note ? 21 : 28) * scale)}
+            cardHeight={overPlate}
+          />
         ) : (
           mood !== "folded" && <CardRow cards={FACE_DOWN} cardWidth={14 * scale} />
         )}
@@ -127,6 +125,5 @@ const styles = StyleSheet.create({
   strip: { flexDirection: "row", alignItems: "flex-end", justifyContent: "center" },
   tag: { flexShrink: 1 },
   hero: { flexDirection: "row", alignItems: "flex-end", justifyContent: "space-evenly" },
-  heroPlate: { alignItems: "center" },
-  mucked: { opacity: 0.45 }
+  heroPlate: { alignItems: "center" }
 });

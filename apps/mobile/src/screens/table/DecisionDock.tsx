@@ -1,8 +1,8 @@
 import { legalMoves, sizePresets, type BettingState, type Move } from "@trainer/engine/betting";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "@/components/kit";
+import { AppText, Button, Column } from "@/components/kit";
 import { SizeChips } from "@/components/table/SizeChips";
 import { WagerSlider } from "@/components/table/WagerSlider";
 import { useArmed } from "@/hooks/table/useArmed";
@@ -13,12 +13,14 @@ import { Dock } from "./Dock";
 interface DecisionDockProps {
   betting: BettingState;
   /** What the hero is answering. */
-  headline: ReactNode;
+  narration: string;
+  /** The equity needed, where the hero faces an all-in. */
+  price: string | null;
   onAct: (move: Move) => void;
 }
 
 /** One decision: give it a new key for the next. Fold, check or call, and bet or raise each keep their place. */
-export function DecisionDock({ betting, headline, onAct }: DecisionDockProps) {
+export function DecisionDock({ betting, narration, price, onAct }: DecisionDockProps) {
   const { t } = useTranslation("table");
   const format = useFormat();
   const { actionLabel } = usePokerWords();
@@ -68,19 +70,32 @@ export function DecisionDock({ betting, headline, onAct }: DecisionDockProps) {
       )}
     </>
   );
+  if (raiseType === null || minTo === maxTo)
+    return (
+      <Dock buttons={buttons}>
+        <Column aria-live="polite" gap="xs" justify="center" style={{ flexGrow: 1 }}>
+          <AppText centered>{narration}</AppText>
+          {price && (
+            <AppText variant="heading" centered tone="warning">
+              {price}
+            </AppText>
+          )}
+        </Column>
+      </Dock>
+    );
   return (
     <Dock buttons={buttons}>
-      {headline}
-      {raiseType && minTo < maxTo && (
-        <>
-          <SizeChips presets={sizePresets(betting)} allInTo={maxTo} wager={wager} onChange={choose} />
-          <WagerSlider
-            wager={wager}
-            bounds={{ minTo, maxTo, bigBlind: betting.bigBlind }}
-            onChange={choose}
-          />
-        </>
-      )}
+      <AppText
+        variant="small"
+        centered
+        bold={price !== null}
+        tone={price ? "warning" : "text"}
+        aria-live="polite"
+      >
+        {price ?? narration}
+      </AppText>
+      <SizeChips presets={sizePresets(betting)} allInTo={maxTo} wager={wager} onChange={choose} />
+      <WagerSlider wager={wager} bounds={{ minTo, maxTo, bigBlind: betting.bigBlind }} onChange={choose} />
     </Dock>
   );
 }

@@ -2,7 +2,6 @@ import type { TableFrame } from "@trainer/engine/betting";
 import { bettingOf } from "@trainer/engine/tournament";
 
 import { usePriceSentence } from "@/components/icm";
-import { AppText } from "@/components/kit";
 import type { TablePlay } from "@/hooks/table/useTablePlay";
 import { frameToAnswer } from "@/utilities/table/handFlow";
 
@@ -40,27 +39,16 @@ export function TableDock({ play, narrate, onOpenVerdict }: TableDockProps) {
         />
       );
     }
-    case "deciding": {
-      const headline = (
-        <AppText
-          variant="small"
-          centered
-          bold={price !== null}
-          tone={price ? "warning" : "text"}
-          aria-live="polite"
-        >
-          {price ? priceSentence(price) : narrate(frameToAnswer(frames))}
-        </AppText>
-      );
+    case "deciding":
       return (
         <DecisionDock
           key={log.actions.length}
           betting={bettingOf(play.sitting.run)}
-          headline={headline}
+          narration={narrate(frameToAnswer(frames))}
+          price={price && priceSentence(price)}
           onAct={play.act}
         />
       );
-    }
     case "over":
       return <HandOverDock play={play} narrate={narrate} onOpenVerdict={onOpenVerdict} />;
   }

@@ -53,9 +53,6 @@ export function TrainView({ latestRun, starter, onOpen }: TrainViewProps) {
           <Choices label={t("start.label")} options={starts} value={from} onChange={setFrom} />
         </FieldFrame>
       </LockedControl>
-      <AppText variant="heading" role="heading">
-        {t("study")}
-      </AppText>
       <Row align="stretch">
         <Button fill kind="secondary" icon="grid" label={t("scenario")} onPress={() => onOpen("/scenario")} />
         <Button fill kind="secondary" icon="target" label={t("drill")} onPress={() => onOpen("/drill")} />
