@@ -38,7 +38,7 @@ test("check 5: with 25 left and 15 paid at 9-max, the badge shows Bubble", async
 
 test("a double tap folds once, and deals one next hand", async () => {
   const { page, stored, heroMoves } = await sitAt(opened);
-  await doubleTap(page, "Fold");
+  await doubleTap(page, /^Fold$/);
   await playHandOut(page);
   assert.deepEqual(await heroMoves(), [["fold", 0]]);
 

@@ -32,7 +32,7 @@ for (const ending of ["Busted", "Won"]) {
       }
       return run.state === ending;
     }
-    const run = findRun(checkHand, { presetId: "6-max", from: "FinalTable" });
+    const run = findRun(checkHand, { presetId: "6-max", from: ending === "Won" ? "HeadsUp" : "FinalTable" });
     assert.equal(runDraftSchema.parse(endedRunDraft(run, NOW, NOW)).finishPlace, run.finish.place);
   });
 }
