@@ -1,9 +1,7 @@
+import type { AllInVerdict } from "@trainer/engine/solver";
 import type { Feature } from "@trainer/shared/rules";
-import type { RecordOf } from "@trainer/shared/schemas";
-import { useTranslation } from "react-i18next";
 
-import { VerdictCard } from "@/components/icm";
-import { Sheet } from "@/components/kit";
+import { VerdictSheet } from "@/components/icm";
 import { UpgradeSheet } from "@/components/plans";
 import type { Replay } from "@/hooks/replay/useReplay";
 import type { TimedDecision } from "@/utilities/replay/timeline";
@@ -15,7 +13,7 @@ import { ReviewSheet } from "./ReviewSheet";
 export type OpenSheet =
   | { name: "review" | "details" }
   | { name: "mark"; decision: TimedDecision }
-  | { name: "verdict"; verdict: RecordOf<"hand">["allInVerdicts"][number] }
+  | { name: "verdict"; verdict: AllInVerdict }
   | { name: "upgrade"; feature: Feature };
 
 export interface ReplayExits {
@@ -31,7 +29,6 @@ interface ReplaySheetsProps extends ReplayExits {
 }
 
 export function ReplaySheets({ sheet, replay, onClose, onBack, onEdit, onAskCoach }: ReplaySheetsProps) {
-  const { t } = useTranslation("replay");
   const { hand } = replay;
   const leaveBy = (exit: () => void) => () => {
     onClose();
@@ -50,11 +47,7 @@ export function ReplaySheets({ sheet, replay, onClose, onBack, onEdit, onAskCoac
       );
     }
     case "verdict":
-      return (
-        <Sheet visible title={t("verdict.title")} onClose={onClose}>
-          <VerdictCard verdict={sheet.verdict} holeCards={hand.holeCards} seatName={replay.seatName} />
-        </Sheet>
-      );
+      return <VerdictSheet log={hand} verdicts={[sheet.verdict]} onClose={onClose} />;
     case "upgrade":
       return <UpgradeSheet reason={sheet.feature} onClose={onClose} />;
   }

@@ -1,0 +1,62 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+
+import type { PaidPlan } from "@trainer/shared/schemas";
+
+import { BUBBLE_CALL, CASH_STEAL, THREE_STREETS } from "../../apps/mobile/tests/support/savedHands";
+import { sampleRecord } from "../../packages/shared/tests/support/records";
+import { createUser, openSignedIn } from "../support/accounts";
+import { button, openTab } from "../support/sessions";
+import { startSuite } from "../support/suite";
+
+const app = await startSuite();
+
+async function openList(plan?: PaidPlan) {
+  const user = await createUser(app, { plan });
+  const [sessionId] = await user.seed("session", [sampleRecord("session", { name: "Sunday turbo" })]);
+  await user.seed("hand", [
+    { ...THREE_STREETS, sessionId, reviewed: plan !== undefined },
+    { ...CASH_STEAL, tags: ["steal"], playedAt: new Date().toISOString() },
+    BUBBLE_CALL
+  ]);
+  const page = await openSignedIn(app, user);
+  await openTab(page, "Hands");
+  return page;
+}
+
+test("search and every filter narrow the list, and the review progress follows", async () => {
+  const page = await openList("Pro");
+  await page.getByText("Hands reviewed: 1 of 3").waitFor();
+  await page.getByLabel("Search hands").fill("sunday AKo");
+  await page.getByText("Hands reviewed: 1 of 1").waitFor();
+  await button(page, /BTN.*\+3,250.*Reviewed/).waitFor();
+  await page.getByLabel("Search hands").fill("sunday JJ");
+  await button(page, "Show all hands").click();
+
+  await button(page, "Filters").click();
+  await page.getByRole("radio", { name: "To review" }).click();
+  await button(page, "Show 2 hands").waitFor();
+  await page.getByRole("checkbox", { name: "BB" }).click();
+  await button(page, "Show 1 hand").waitFor();
+  await page.getByRole("checkbox", { name: "steal" }).click();
+  await button(page, "Show 0 hands").waitFor();
+  await page.getByRole("checkbox", { name: "BTN" }).click();
+  await button(page, "Show 1 hand").click();
+  await button(page, "Filters: 3 in use").waitFor();
+  await button(page, /BTN.*\+\$3\.00/).waitFor();
+});
+
+test("a Free user filters by source and date, and sees what unlocks the rest", async () => {
+  const page = await openList();
+  await button(page, "Filters").click();
+  assert.equal(await button(page, /needs the Pro plan/).count(), 3);
+  await page.getByRole("checkbox", { name: "Cash" }).click();
+  await page.getByRole("checkbox", { name: "Simulation" }).click();
+  await button(page, "Show 2 hands").waitFor();
+
+  await button(page, "From: Choose").click();
+  await button(page, /^\w+ 1, \d{4}$/).click();
+  await button(page, "Show 1 hand").waitFor();
+  await button(page, "Clear the first date").click();
+  await button(page, "Show 2 hands").waitFor();
+});
