@@ -57,7 +57,9 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
   );
   const seatNote = (seat: number) => {
     const equity = equities?.bySeat.get(seat);
-    return equities && equity !== undefined ? equityText(format, equity, equities.approximate) : undefined;
+    if (!equities || equity === undefined) return undefined;
+    // A seat has no room for the space that Spanish puts before the sign.
+    return equityText(format, equity, equities.approximate).replace(/\s/, "");
   };
 
   const Layout = isWide ? Row : Column;
