@@ -1,4 +1,5 @@
 export { LockedControl } from "./LockedControl";
+export { PlanGate } from "./PlanGate";
 export { ReadOnlyNotice } from "./ReadOnlyNotice";
 export { SeePlansButton } from "./SeePlansButton";
 export { UpgradePanel } from "./UpgradePanel";

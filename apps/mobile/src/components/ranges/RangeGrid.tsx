@@ -68,7 +68,7 @@ export const RangeGrid = memo(function RangeGrid({ label, layers, marked }: Rang
     ));
 
   return (
-    <View accessible role="img" aria-label={label} style={SQUARE}>
+    <View accessible role="img" aria-label={label} style={GRID_SQUARE}>
       <Svg width="100%" height="100%" viewBox={`-1 -1 ${SIDE + 2} ${SIDE + 2}`}>
         <Defs>
           <ClipPath id={clipId}>
@@ -111,4 +111,4 @@ export const RangeGrid = memo(function RangeGrid({ label, layers, marked }: Rang
   );
 });
 
-const SQUARE = { width: "100%", maxWidth: 480, aspectRatio: 1, alignSelf: "center" } as const;
+export const GRID_SQUARE = { width: "100%", maxWidth: 480, aspectRatio: 1, alignSelf: "center" } as const;

@@ -1,5 +1,5 @@
 import type { CurrencyTotal } from "@trainer/shared/rules";
-import { useState } from "react";
+import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Choices, Panel } from "@/components/kit";
@@ -7,11 +7,18 @@ import { space } from "@/theme";
 
 import { ResultLines } from "./ResultLines";
 
+interface TotalsPanelProps {
+  totals: CurrencyTotal[];
+  /** Draws more about the chosen currency, under its figures. */
+  renderMore?: (total: CurrencyTotal) => ReactNode;
+}
+
 /** One currency's totals at a time, since amounts in different currencies are never added. */
-export function TotalsPanel({ totals }: { totals: CurrencyTotal[] }) {
+export function TotalsPanel({ totals, renderMore }: TotalsPanelProps) {
   const { t } = useTranslation("sessions");
   const [chosen, setChosen] = useState<string | null>(null);
-  const { currency, sessions, ...result } = totals.find((total) => total.currency === chosen) ?? totals[0];
+  const result = totals.find((total) => total.currency === chosen) ?? totals[0];
+  const { currency, sessions } = result;
   const options = totals.map((total) => ({ value: total.currency, label: total.currency }));
 
   return (
@@ -20,6 +27,7 @@ export function TotalsPanel({ totals }: { totals: CurrencyTotal[] }) {
         <Choices label={t("field.currency")} options={options} value={currency} onChange={setChosen} />
       )}
       <ResultLines result={result} currency={currency} />
+      {renderMore?.(result)}
       <AppText variant="tiny" tone="muted">
         {t("recordOnly")}
       </AppText>

@@ -1,4 +1,4 @@
-import { type CurrencyTotal, totalsByCurrency } from "@trainer/shared/rules";
+import { type CurrencyTotal, firstPlayedFirst, totalsByCurrency } from "@trainer/shared/rules";
 import type { RecordOf } from "@trainer/shared/schemas";
 import { useMemo } from "react";
 
@@ -19,9 +19,6 @@ export interface SessionList extends Pick<ListState<"session">, "status"> {
   retry: () => void;
 }
 
-const lastPlayedFirst = (a: RecordOf<"session">, b: RecordOf<"session">): number =>
-  (a.date === b.date ? a.createdAt > b.createdAt : a.date > b.date) ? -1 : 1;
-
 export function useSessionList(): SessionList {
   const { records, status, retry } = useRecords("session");
   const hands = useSessionHands();
@@ -31,7 +28,7 @@ export function useSessionList(): SessionList {
   const rows = useMemo(
     () =>
       [...records]
-        .sort(lastPlayedFirst)
+        .sort((a, b) => firstPlayedFirst(b, a))
         .map((session) => ({
           session,
           hands: hands.get(session.id) ?? [],

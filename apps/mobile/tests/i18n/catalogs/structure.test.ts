@@ -3,6 +3,7 @@ import { readFileSync } from "node:fs";
 import { test } from "node:test";
 
 import { ACTION_FAULTS, HAND_FAULTS } from "@trainer/engine/betting";
+import { SCENARIO_FAULTS } from "@trainer/engine/scenarios";
 import { ERROR_CODES, FIELD_CODES, REFUSAL_CODES } from "@trainer/shared/schemas";
 
 import { AMOUNT_REFUSALS } from "../../../src/i18n/amounts/refusals";
@@ -79,7 +80,8 @@ test("every key is used", () => {
 test("every error code has a message", () => {
   const keys = [
     ...[...ERROR_CODES, ...FIELD_CODES, ...REFUSAL_CODES].map((code) => `errors:codes.${code}`),
-    ...AMOUNT_REFUSALS.map((code) => `amounts:refusal.${code}`)
+    ...AMOUNT_REFUSALS.map((code) => `amounts:refusal.${code}`),
+    ...SCENARIO_FAULTS.map((code) => `study:fault.${code}`)
   ];
   assert.deepEqual(without(keys, englishKeys), []);
 });

@@ -1,0 +1,24 @@
+import type { Feature } from "@trainer/shared/rules";
+import type { ReactNode } from "react";
+
+import { useAccount } from "@/hooks/account/useAccount";
+import { Screen } from "@/layout";
+
+import { UpgradePanel } from "./UpgradePanel";
+
+interface PlanGateProps {
+  feature: Feature;
+  title: string;
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/** Shows a screen to a plan that includes it, and the upgrade panel under its title to any other. */
+export function PlanGate({ feature, children, ...header }: PlanGateProps) {
+  if (useAccount().allows(feature)) return children;
+  return (
+    <Screen {...header}>
+      <UpgradePanel feature={feature} />
+    </Screen>
+  );
+}

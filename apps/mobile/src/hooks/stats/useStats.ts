@@ -1,0 +1,49 @@
+import { POSITIONS, STAGES, type Position, type Stage } from "@trainer/engine/betting";
+import { scoreOf, scoresBy, totalsByCurrency, type CurrencyTotal, type Score } from "@trainer/shared/rules";
+import type { RecordOf } from "@trainer/shared/schemas";
+import { useMemo } from "react";
+
+import { allLoaded, type Loading } from "../records/allLoaded";
+import { useRecords } from "../records/useRecords";
+
+export interface Accuracy {
+  overall: Score;
+  byPosition: (Score & { group: Position })[];
+  byStage: (Score & { group: Stage })[];
+}
+
+interface Stats extends Loading {
+  handCounts: Record<"simulated" | "drilled" | "recorded", number>;
+  accuracy: Accuracy;
+  sessions: readonly RecordOf<"session">[];
+  totals: CurrencyTotal[];
+}
+
+export function useStats(): Stats {
+  const runs = useRecords("run");
+  const hands = useRecords("hand");
+  const attempts = useRecords("drillAttempt");
+  const sessions = useRecords("session");
+
+  const accuracy = useMemo(
+    () => ({
+      overall: scoreOf(attempts.records),
+      byPosition: scoresBy(attempts.records, POSITIONS, ({ position }) => position),
+      byStage: scoresBy(attempts.records, STAGES, ({ stage }) => stage)
+    }),
+    [attempts.records]
+  );
+  const totals = useMemo(() => totalsByCurrency(sessions.records), [sessions.records]);
+  const handCounts = {
+    simulated: runs.records.reduce((sum, { handsPlayed }) => sum + handsPlayed, 0),
+    drilled: attempts.records.length,
+    recorded: hands.records.length
+  };
+  return {
+    ...allLoaded(runs, hands, attempts, sessions),
+    handCounts,
+    accuracy,
+    sessions: sessions.records,
+    totals
+  };
+}
