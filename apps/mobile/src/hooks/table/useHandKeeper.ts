@@ -17,6 +17,8 @@ export function useHandKeeper({ id, run, savedHands }: Sitting): HandKeeper {
   const saver = useRecordSaver("hand");
 
   async function save(hand: PlayedHand) {
+    // The screen may be a render behind the store.
+    if (store.state.get().value?.savedHands.includes(hand.handNumber)) return;
     if (!(await saver.save(simulatedHandDraft(run, hand, new Date().toISOString())))) return;
     const latest = store.state.get().value;
     if (latest?.id === id)

@@ -1,6 +1,6 @@
 import { replayHand, type HandLog, type TableFrame } from "@trainer/engine/betting";
 import { playOpponentMove, turnOf, type RunState, type RunTurn } from "@trainer/engine/tournament";
-import { useEffect, useMemo, useState } from "react";
+import { startTransition, useEffect, useMemo, useState } from "react";
 
 import { secureRandom } from "@/services/secureRandom";
 import { runInSlices } from "@/utilities/runInSlices";
@@ -50,5 +50,11 @@ export function useHandPlayback(run: RunState, isFast: boolean, isPaused: boolea
   }, [all, change, hand, index, isCaughtUp, isFast, isPaused, isSkipping, run, turn]);
 
   const frames = useMemo(() => all.slice(0, index + 1), [all, index]);
-  return { log, frames, turn, isCaughtUp, skipToEnd: () => setCursor({ hand, index: Infinity }) };
+  return {
+    log,
+    frames,
+    turn,
+    isCaughtUp,
+    skipToEnd: () => startTransition(() => setCursor({ hand, index: Infinity }))
+  };
 }

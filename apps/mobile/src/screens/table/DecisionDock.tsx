@@ -1,5 +1,5 @@
 import { legalMoves, sizePresets, type BettingState, type Move } from "@trainer/engine/betting";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Button, Column } from "@/components/kit";
@@ -25,7 +25,9 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
   const format = useFormat();
   const { actionLabel } = usePokerWords();
   const { canFold, canCheck, callTo, callAmount, raiseType, minTo, maxTo } = legalMoves(betting);
-  const [wager, setWager] = useState(minTo);
+  const presets = useMemo(() => sizePresets(betting), [betting]);
+  const [wager, setWager] = useState(presets.find(({ kind }) => kind !== "min")?.to ?? minTo);
+  const [hasActed, setHasActed] = useState(false);
   const [confirming, setConfirming] = useState<Move["type"] | null>(null);
   const [allInTaps, setAllInTaps] = useState(0);
   const isArmed = useArmed(String(allInTaps));
@@ -35,9 +37,13 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
     setConfirming(null);
   }
   function press(move: Move) {
-    if (move.to !== maxTo || confirming === move.type) return onAct(move);
-    setConfirming(move.type);
-    setAllInTaps(allInTaps + 1);
+    if (move.to === maxTo && confirming !== move.type) {
+      setConfirming(move.type);
+      setAllInTaps(allInTaps + 1);
+    } else {
+      setHasActed(true);
+      onAct(move);
+    }
   }
   function moveButton(move: Move, label: string, amount?: number) {
     const isConfirming = confirming === move.type;
@@ -48,7 +54,7 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
         kind={isConfirming ? "danger" : isRaise ? "primary" : "secondary"}
         label={isConfirming ? t("act.confirm") : label}
         detail={amount === undefined ? undefined : isConfirming ? actionLabel("allin") : format.chips(amount)}
-        disabled={!isArmed || (move.type === "fold" && !canFold)}
+        disabled={!isArmed || hasActed || (move.type === "fold" && !canFold)}
         onPress={() => press(move)}
         style={TIGHT}
       />
@@ -94,7 +100,7 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
       >
         {price ?? narration}
       </AppText>
-      <SizeChips presets={sizePresets(betting)} allInTo={maxTo} wager={wager} onChange={choose} />
+      <SizeChips presets={presets} allInTo={maxTo} wager={wager} onChange={choose} />
       <WagerSlider wager={wager} bounds={{ minTo, maxTo, bigBlind: betting.bigBlind }} onChange={choose} />
     </Dock>
   );

@@ -1,4 +1,5 @@
 import type { TableFrame } from "@trainer/engine/betting";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
@@ -19,7 +20,7 @@ import { useArmed } from "@/hooks/table/useArmed";
 import type { TablePlay } from "@/hooks/table/useTablePlay";
 import { useFormat } from "@/i18n";
 import { controlHeight, space } from "@/theme";
-import { endsRun } from "@/utilities/table/handFlow";
+import { endsRun, namedShowdown } from "@/utilities/table/handFlow";
 
 import { Dock, DOCK_BODY_HEIGHT } from "./Dock";
 
@@ -34,7 +35,8 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
   const format = useFormat();
   const surfaces = useSurfaces();
   const { used, limit } = useAccount().usage;
-  const isArmed = useArmed();
+  const [isLeaving, setIsLeaving] = useState(false);
+  const isArmed = useArmed() && !isLeaving;
   const { review, keeper } = play;
   const { log, frames } = play.playback;
   const last = frames[frames.length - 1];
@@ -43,8 +45,11 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
   const isSaved = keeper.isSaved(handNumber);
   const isLast = endsRun(last, log);
   const verdict = review?.verdicts.at(-1);
-  const linesOf = (kind: "win" | "show") => frames.filter(({ event }) => event.kind === kind).map(narrate);
 
+  function leave() {
+    setIsLeaving(true);
+    play.nextHand();
+  }
   const buttons = (
     <>
       <Button
@@ -60,7 +65,7 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
         label={t(isLast ? "over.summary" : "over.next")}
         detail={limit === null || isLast ? undefined : t("train:counter.used", { used, limit })}
         disabled={!isArmed || !review}
-        onPress={play.nextHand}
+        onPress={leave}
         style={{ flex: 1.4 }}
       />
     </>
@@ -69,16 +74,21 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
     <Dock buttons={buttons}>
       <Column gap="xs" style={{ height: DOCK_BODY_HEIGHT }}>
         <ScrollView aria-live="polite" contentContainerStyle={LINES}>
-          {linesOf("win").map((line) => (
-            <AppText key={line} variant="small" bold centered>
-              {line}
-            </AppText>
-          ))}
-          {linesOf("show").map((line) => (
-            <AppText key={line} variant="tiny" tone="muted" centered>
-              {line}
-            </AppText>
-          ))}
+          {frames
+            .filter(({ event }) => event.kind === "win")
+            .map(narrate)
+            .map((line) => (
+              <AppText key={line} variant="small" bold centered>
+                {line}
+              </AppText>
+            ))}
+          {namedShowdown(frames)
+            .map(narrate)
+            .map((line) => (
+              <AppText key={line} variant="tiny" tone="muted" centered>
+                {line}
+              </AppText>
+            ))}
         </ScrollView>
         <Row justify="center" gap="md">
           {result !== 0 && (

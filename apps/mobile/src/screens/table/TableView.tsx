@@ -1,5 +1,5 @@
 import type { TableFrame } from "@trainer/engine/betting";
-import { useCallback, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -26,7 +26,12 @@ interface TableViewProps {
   onBack: () => void;
 }
 
-export function TableView({ sitting, writeFailed, isCovered, onBack }: TableViewProps) {
+export const TableView = memo(function TableView({
+  sitting,
+  writeFailed,
+  isCovered,
+  onBack
+}: TableViewProps) {
   const { t } = useTranslation("table");
   const words = usePokerWords();
   const isWide = useIsWide();
@@ -86,7 +91,7 @@ export function TableView({ sitting, writeFailed, isCovered, onBack }: TableView
       <TableSheets open={sheet} play={play} seating={seating} onClose={() => setSheet(null)} />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wide: { padding: space.sm },

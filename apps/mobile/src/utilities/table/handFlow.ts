@@ -1,5 +1,6 @@
 import type { HandEvent, HandLog, TableFrame } from "@trainer/engine/betting";
-import { seededRandom, type RandomSource } from "@trainer/engine/cards";
+import { parseCard, seededRandom, type RandomSource } from "@trainer/engine/cards";
+import { describeStrength, evaluate7 } from "@trainer/engine/evaluator";
 import type { Sliced } from "@trainer/engine/slices";
 import { dealHand, handLogOf, playOpponentMove, turnOf, type RunState } from "@trainer/engine/tournament";
 
@@ -36,6 +37,16 @@ export function latestMoveIndex(frames: TableFrame[]): number {
 /** What the hero has to answer: the latest event that was not a fold. */
 export function frameToAnswer(frames: TableFrame[]): TableFrame {
   return frames.reduce((latest, frame) => (isFold(frame.event) ? latest : frame));
+}
+
+/** The frames that turn up a hand, each naming what it made on the whole board, even if it was shown earlier. */
+export function namedShowdown(frames: TableFrame[]): TableFrame[] {
+  const { board } = frames[frames.length - 1];
+  return frames.flatMap(({ event, ...frame }) => {
+    if (event.kind !== "show") return [];
+    const made = describeStrength(evaluate7([...event.cards, ...board].map(parseCard)));
+    return [{ ...frame, event: { ...event, made } }];
+  });
 }
 
 /** Whether the hero busts or wins the tournament with this frame's stacks. */

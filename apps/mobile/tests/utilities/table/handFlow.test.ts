@@ -6,7 +6,8 @@ import { seededRandom } from "@trainer/engine/cards";
 import { dealHand, finishHand, handLogOf, startRun, turnOf } from "@trainer/engine/tournament";
 import { handDraftSchema, runDraftSchema } from "@trainer/shared/schemas";
 
-import { endsRun, visibleLogOf } from "../../../src/utilities/table/handFlow";
+import { writtenHand } from "../../../../../packages/engine/tests/support/writtenHand";
+import { endsRun, namedShowdown, visibleLogOf } from "../../../src/utilities/table/handFlow";
 import { endedRunDraft, simulatedHandDraft } from "../../../src/utilities/table/runRecords";
 import { sittingSchema } from "../../../src/utilities/table/sitting";
 import { findRun, sittingOf } from "../../support/sittings";
@@ -19,6 +20,17 @@ test("between hands the table shows the next hand's seats and no card", () => {
   const dealt = handLogOf(dealHand(run, seededRandom(2)));
   assert.equal(waiting.button, dealt.button);
   assert.ok(waiting.seats.every(({ cards }) => cards === null));
+});
+
+test("hands that were turned up before the flop are named on the whole board", () => {
+  const log = writtenHand({
+    stacks: [900, 900],
+    hands: ["AhKd", "QsQc"],
+    board: "Qh8s3dKc9h",
+    actions: "allin 900, allin 900"
+  });
+  const categories = namedShowdown(replayHand(log).frames).map(({ event }) => event.made.category);
+  assert.deepEqual(categories.sort(), ["pair", "trips"]);
 });
 
 for (const ending of ["Busted", "Won"]) {
