@@ -32,7 +32,8 @@ function moveOf(state: BettingState, { position, type, sizeBb }: LineAction): Mo
   const usual = isRaised ? USUAL_RERAISE_TIMES * state.currentBet : chipsOf(USUAL_OPEN_BB + limpers);
   const to = sizeBb === null ? Math.min(usual, maxTo) : chipsOf(sizeBb);
   const broken = { position, valueBb: to / DRILL_BIG_BLIND };
-  if (to < minTo) return { code: "raiseTooSmall", ...broken, limitBb: minTo / DRILL_BIG_BLIND };
+  if (Number.isNaN(to) || to < minTo)
+    return { code: "raiseTooSmall", ...broken, limitBb: minTo / DRILL_BIG_BLIND };
   if (to > maxTo) return { code: "raiseOverStack", ...broken, limitBb: maxTo / DRILL_BIG_BLIND };
   return { type: raiseType, to };
 }

@@ -1,4 +1,5 @@
 import { validateHand } from "@trainer/engine/betting";
+import { scenarioFaults } from "@trainer/engine/scenarios";
 import { type PushAnswer, type RecordEdit, fieldCodesOf, recordEditSchema } from "@trainer/shared/schemas";
 import { z } from "zod";
 
@@ -28,6 +29,10 @@ export function checkEdit(sent: unknown): RecordEdit | Refusal {
   if (!parsed.success) return { ...INVALID, fields: fieldCodesOf(parsed.error.issues) };
 
   const edit = parsed.data;
+  if (edit.kind === "scenario" && !edit.record.deleted && edit.record.validated) {
+    const faults = scenarioFaults(edit.record);
+    if (faults.length > 0) return { ...INVALID, reasons: faults.map((fault) => ({ ...fault })) };
+  }
   if (edit.kind !== "hand" || edit.record.deleted) return edit;
   const hand = validateHand(edit.record);
   if (!hand.ok) return { ...INVALID, reasons: hand.faults };

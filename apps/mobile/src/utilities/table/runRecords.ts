@@ -1,6 +1,7 @@
-import { validateHand } from "@trainer/engine/betting";
 import { presetById, standingOf, type KeptHand, type RunState } from "@trainer/engine/tournament";
 import type { RecordDraft } from "@trainer/shared/schemas";
+
+import { dealtHandDraft } from "../hands/dealtHandDraft";
 
 export type PlayedHand = Omit<KeptHand, "resultChips">;
 
@@ -9,23 +10,8 @@ export function simulatedHandDraft(
   { log, verdicts }: PlayedHand,
   playedAt: string
 ): RecordDraft<"hand"> {
-  const checked = validateHand(log);
-  if (!checked.ok) throw new Error("Only a finished hand can be saved");
-  const { ok: _ok, ...outcome } = checked;
-  return {
-    ...log,
-    ...outcome,
-    source: "Simulation",
-    sessionId: null,
-    playedAt,
-    currency: null,
-    tableMax: presetById(run.presetId).tableMax,
-    notes: "",
-    tags: [],
-    reviewed: false,
-    decisions: [],
-    allInVerdicts: verdicts
-  };
+  const { tableMax } = presetById(run.presetId);
+  return dealtHandDraft(log, { source: "Simulation", playedAt, tableMax, allInVerdicts: verdicts });
 }
 
 export function endedRunDraft(run: RunState, startedAt: string, endedAt: string): RecordDraft<"run"> {
