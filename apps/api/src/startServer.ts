@@ -27,7 +27,7 @@ async function checkPort({ host, port }: ServerConfig): Promise<void> {
 interface StartOptions {
   clock?: Clock;
   /** Work to do once the settings and the port are known to be good. */
-  prepare?: () => void;
+  prepare?: (config: ServerConfig) => void;
   beforeRoutes?: Parameters<typeof buildApi>[1];
 }
 
@@ -36,7 +36,7 @@ async function serve(
   { clock = Date.now, prepare, beforeRoutes }: StartOptions
 ): Promise<void> {
   await checkPort(config);
-  prepare?.();
+  prepare?.(config);
   const { database, signingKey, close } = await openStorage(config);
   const app = buildApi({ config, database, clock, signer: createSigner(signingKey, clock) }, beforeRoutes);
   await app.listen({ host: config.host, port: config.port });

@@ -20,9 +20,13 @@ export const postgresSettings = (url: string) => ({
   BILLING: "local"
 });
 
-/** Starts the API as its own process on a loopback port. Rejects with all that it printed if it does not start. */
-export async function spawnServer(settings: Record<string, string>, entry = SERVER) {
-  const child = spawn(process.execPath, ["--import", "tsx", fileURLToPath(entry)], {
+/** Starts the API from its source. */
+export const spawnServer = (settings: Record<string, string>, entry = SERVER) =>
+  spawnCommand([process.execPath, "--import", "tsx", fileURLToPath(entry)], settings);
+
+/** Runs a command that serves the API on a loopback port. Rejects with all that it printed if it does not start. */
+export async function spawnCommand([command, ...args]: string[], settings: Record<string, string>) {
+  const child = spawn(command, args, {
     env: { PATH: process.env.PATH, PORT: "0", ...settings },
     stdio: ["ignore", "pipe", "pipe"]
   });
