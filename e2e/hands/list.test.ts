@@ -60,3 +60,25 @@ test("a Free user filters by source and date, and sees what unlocks the rest", a
   await button(page, "Clear the first date").click();
   await button(page, "Show 2 hands").waitFor();
 });
+
+test("a long list draws few rows, also under a replay, and keeps its place until the search changes", async () => {
+  const user = await createUser(app, { plan: "Pro" });
+  await user.seed(
+    "hand",
+    Array.from({ length: 200 }, (_, index) => ({ ...THREE_STREETS, tags: [`day ${index + 100}`] }))
+  );
+  const page = await openSignedIn(app, user);
+  await openTab(page, "Hands");
+  await page.getByText("day 298").hover();
+  const deepRow = page.getByText("day 270");
+  while ((await deepRow.count()) === 0) await page.mouse.wheel(0, 200);
+
+  await deepRow.click();
+  await button(page, "Next street").click();
+  assert.ok((await page.getByText(/^day /).count()) < 30);
+  await button(page, "Back").click();
+  await deepRow.waitFor();
+  assert.equal(await page.getByText("day 299").count(), 0);
+  await page.getByLabel("Search hands").fill("day");
+  await page.getByText("day 299").waitFor();
+});

@@ -1,25 +1,33 @@
-import { FlashList } from "@shopify/flash-list";
-import { memo } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import type { RecordOf } from "@trainer/shared/schemas";
+import { memo, useEffect, useRef } from "react";
 import { View } from "react-native";
 
+import { LongList } from "@/components/kit";
 import type { HandList } from "@/hooks/hands/useHandList";
 import { space } from "@/theme";
 
 import { HandRow } from "./HandRow";
 import { ReviewProgress } from "./ReviewProgress";
 
-interface HandRowsProps extends Pick<HandList, "matches" | "readOnlyIds"> {
+interface HandRowsProps extends Pick<HandList, "matches" | "criteria" | "readOnlyIds"> {
   onOpen: (id: string) => void;
 }
 
 /** Memoized, so that typing a query redraws the rows only once the matches have changed. */
-export const HandRows = memo(function HandRows({ matches, readOnlyIds, onOpen }: HandRowsProps) {
+export const HandRows = memo(function HandRows({ matches, criteria, readOnlyIds, onOpen }: HandRowsProps) {
+  const list = useRef<FlashListRef<RecordOf<"hand">>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [criteria]);
+
   return (
     <>
       <View style={PROGRESS}>
         <ReviewProgress hands={matches} />
       </View>
-      <FlashList
+      <LongList
+        ref={list}
         data={matches}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (

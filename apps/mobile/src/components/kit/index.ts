@@ -13,6 +13,7 @@ export { IconButton } from "./IconButton";
 export type { IconName } from "./iconPaths";
 export { LineChart } from "./LineChart";
 export { ListRow } from "./ListRow";
+export { LongList } from "./LongList";
 export { Notice } from "./Notice";
 export { OptionCard } from "./OptionCard";
 export { Panel } from "./Panel";

@@ -26,7 +26,8 @@ export function MomentFacts({ replay, onOpen }: { replay: Replay; onOpen: (sheet
       <>
         <DecisionPrice decision={decision} price={price} amounts={amounts} />
         <Chip
-          {...(mark ? VERDICT_LOOKS[mark.verdict] : { icon: canMark ? "flag" : "lock" })}
+          icon={canMark ? "flag" : "lock"}
+          {...(mark && VERDICT_LOOKS[mark.verdict])}
           label={verdict ?? t("mark.open")}
           aria-label={verdict && t("mark.change", { verdict })}
           onPress={() =>
@@ -57,7 +58,7 @@ export function MomentFacts({ replay, onOpen }: { replay: Replay; onOpen: (sheet
   return (
     <AppText variant="small" tone="muted">
       {t(equities.approximate ? "equity.approximate" : "equity.exact", {
-        equity: equityText(format, heroEquity, false)
+        equity: equityText(format, heroEquity, equities.approximate)
       })}
     </AppText>
   );

@@ -18,6 +18,8 @@ export interface HandList extends Pick<ListState<"hand">, "status" | "records"> 
   retry: () => void;
   /** The records that pass the search and the filters. */
   matches: readonly RecordOf<"hand">[];
+  /** Changes whenever the matches answer another search or other filters. */
+  criteria: string;
   readOnlyIds: ReadonlySet<string>;
   query: string;
   onQuery: (query: string) => void;
@@ -37,12 +39,14 @@ export function useHandList(): HandList {
 
   // The key or the chip answers at once, and the list follows.
   const applied = useDeferredValue(filters);
-  const found = useHandSearch(records, useDeferredValue(query));
+  const sought = useDeferredValue(query);
+  const found = useHandSearch(records, sought);
   const matches = useMemo(
     () => (countFilters(applied) > 0 ? found.filter(filterTest(applied)) : found),
     [found, applied]
   );
 
+  const criteria = JSON.stringify([sought, applied]);
   const readOnlyIds = useReadOnlyIds("hand");
-  return { records, status, retry, matches, readOnlyIds, query, onQuery, filters, onFilters };
+  return { records, status, retry, matches, criteria, readOnlyIds, query, onQuery, filters, onFilters };
 }

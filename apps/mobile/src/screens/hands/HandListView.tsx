@@ -46,7 +46,7 @@ export function HandListView({ onAdd, onOpen, ...list }: HandListViewProps) {
         <HandFinder {...list} />
       </View>
       {matches.length > 0 ? (
-        <HandRows matches={matches} readOnlyIds={list.readOnlyIds} onOpen={onOpen} />
+        <HandRows matches={matches} criteria={list.criteria} readOnlyIds={list.readOnlyIds} onOpen={onOpen} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
           <EmptyState icon="search" title={t("noMatch.title")} hint={t("noMatch.hint")}>

@@ -1,9 +1,11 @@
 import type { RecordOf } from "@trainer/shared/schemas";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ScrollView } from "react-native";
 
-import { Chip, Column, IconButton, Row } from "@/components/kit";
+import { Chip, Column, IconButton, Panel, Row } from "@/components/kit";
 import { ChapterTabs } from "@/components/replay/ChapterTabs";
+import { DecisionList } from "@/components/replay/DecisionList";
 import { MomentPanel } from "@/components/replay/MomentPanel";
 import { ReplayBar } from "@/components/replay/ReplayBar";
 import { ReplaySheets, type OpenSheet, type ReplayExits } from "@/components/replay/ReplaySheets";
@@ -66,7 +68,7 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
   return (
     <Screen fixed wide {...header} onBack={exits.onBack}>
       <ReplayBar replay={replay} />
-      <Layout fill gap="none" align="stretch">
+      <Layout fill gap="none" align="stretch" style={isWide && WIDE}>
         <PokerTable
           frame={replay.frame}
           heroSeat={hand.heroSeat}
@@ -75,7 +77,14 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
           revealAll={replay.revealAll}
           seatNote={seatNote}
         />
-        <Column gap="none" justify="center" style={[CONTROLS, isWide && SIDEBAR]}>
+        <Column gap="none" style={[CONTROLS, isWide && SIDEBAR]}>
+          {isWide && (
+            <ScrollView>
+              <Panel title={t("review.title")}>
+                <DecisionList replay={replay} onPick={moveTo} />
+              </Panel>
+            </ScrollView>
+          )}
           <MomentPanel replay={replay} onOpen={open} />
           <Column gap="sm">
             <ChapterTabs current={chapterAt(timeline, step)} {...{ hand, timeline, moveTo }} />
@@ -89,4 +98,5 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
 }
 
 const CONTROLS = { paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.sm };
-const SIDEBAR = { width: 360 };
+const WIDE = { paddingLeft: space.md, paddingBottom: space.md };
+const SIDEBAR = { width: 360, gap: space.sm };

@@ -1,7 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 
-import { Button, EmptyState } from "@/components/kit";
+import { Button, EmptyState, LongList } from "@/components/kit";
 import { RecordsPending } from "@/components/records";
 import { SessionCard } from "@/components/sessions/SessionCard";
 import { TotalsPanel } from "@/components/sessions/TotalsPanel";
@@ -29,7 +28,7 @@ export function SessionListView({ rows, totals, status, retry, onAdd, onOpen }: 
       ) : rows.length === 0 ? (
         <EmptyState icon="calendar" title={t("empty.title")} hint={t("empty.hint")} />
       ) : (
-        <FlashList
+        <LongList
           data={rows}
           keyExtractor={({ session }) => session.id}
           renderItem={({ item }) => <SessionCard {...item} onPress={() => onOpen(item.session.id)} />}

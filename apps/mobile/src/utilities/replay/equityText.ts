@@ -1,8 +1,9 @@
 import type { Formats } from "../../i18n/formats/createFormats";
 
-/** Whole percents, but a hand that is merely very likely or very unlikely to win never reads 100% or 0%. */
+/** Whole percents, but only a certainty reads 100% or 0%. */
 export function equityText(format: Formats, equity: number, approximate: boolean): string {
-  if (equity > 0 && equity < 0.01) return `<${format.percent(0.01)}`;
-  if (equity > 0.99 && equity < 1) return `>${format.percent(0.99)}`;
+  if (!approximate && (equity === 0 || equity === 1)) return format.percent(equity);
+  if (equity < 0.01) return `<${format.percent(0.01)}`;
+  if (equity > 0.99) return `>${format.percent(0.99)}`;
   return (approximate ? "≈" : "") + format.percent(equity);
 }

@@ -81,4 +81,5 @@ test("only a certain win or loss reads 100% or 0%", () => {
     ["0%", "<1%", "46%", ">99%", "100%"]
   );
   assert.equal(equityText(format, 0.456, true), "≈46%");
+  assert.equal(equityText(format, 1, true), ">99%");
 });
