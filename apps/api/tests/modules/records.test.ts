@@ -136,6 +136,20 @@ describe("sync", () => {
     });
     assert.deepEqual((await user.pullAll()).edits, [honest]);
   });
+
+  test("a scenario with faults cannot be stored as validated", async () => {
+    const user = await api.signUp();
+    await user.goPro();
+    const [claimed, unclaimed] = await user.push(
+      [true, false].map((validated) => sampleEdit("scenario", { heroStackBb: 600, validated }))
+    );
+    assert.deepEqual(claimed, {
+      status: "refused",
+      code: "invalid_record",
+      reasons: [{ code: "stackOutOfRange", position: "BB", valueBb: 600 }]
+    });
+    assert.equal(unclaimed.status, "stored");
+  });
 });
 
 describe("bad input", () => {
