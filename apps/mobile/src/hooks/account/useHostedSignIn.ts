@@ -5,9 +5,8 @@ import {
   type SignedIn,
   WEB_REDIRECT_PATH
 } from "@trainer/shared/schemas";
-import { AuthRequest } from "expo-auth-session";
+import { AuthRequest, makeRedirectUri } from "expo-auth-session";
 import { useState } from "react";
-import { Platform } from "react-native";
 
 import { SERVER_URL } from "@/api/serverUrl";
 import { useLanguage } from "@/i18n";
@@ -20,7 +19,8 @@ export interface HostedSignIn {
 
 /** Resolves to null if the user closed the browser. Each attempt has its own PKCE secret and state. */
 async function signInInBrowser(language: string): Promise<SignedIn | null> {
-  const redirectUri = Platform.OS === "web" ? window.location.origin + WEB_REDIRECT_PATH : APP_REDIRECT_URI;
+  // Expo Go cannot open the app's own scheme, so there this is an exp:// address, which `npm run dev` allows.
+  const redirectUri = makeRedirectUri({ native: APP_REDIRECT_URI, path: WEB_REDIRECT_PATH });
   const request = new AuthRequest({ clientId: "app", redirectUri, extraParams: { ui_locales: language } });
   const result = await request.promptAsync(
     { authorizationEndpoint: SERVER_URL + HOSTED_SIGN_IN_PATH },
