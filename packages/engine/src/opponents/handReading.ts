@@ -23,7 +23,7 @@ import { readTable } from "./tableRead";
 export interface HandReading {
   /** The hero's share of the pot against all of `ranges` at once. */
   equity: number;
-  /** For each rival still in the hand, how much of each of the 169 classes its actions leave plausible. */
+  /** How much of each of the 169 classes a rival's actions leave plausible. Those yet to enter the pot have none. */
   ranges: { seat: number; weights: number[] }[];
   /** The share of all holdings that the hero's cards beat on this board; null before the flop. */
   standing: number | null;
@@ -32,7 +32,7 @@ export interface HandReading {
 }
 
 /** A suit is forgotten when it did not matter, so each such card takes the free suit that is rarest in sight. */
-function withLikelySuits(texts: CardText[]): Card[] {
+export function withLikelySuits(texts: CardText[]): Card[] {
   const seen = texts.filter(hasKnownSuit).map(parseCard);
   const timesSeen = (card: Card): number => seen.filter((other) => suitOf(other) === suitOf(card)).length;
   return texts.map((text) => {
@@ -58,7 +58,9 @@ export function* readHand(
     ...log.holeCards,
     ...log.board.slice(0, BOARD_SIZES[street])
   ]);
-  const rivals = rivalsOf(line.state, log.heroSeat);
+  const isInPot = (rival: number): boolean =>
+    street !== "preflop" || line.state.stacks[rival] === 0 || line.steps.some(({ seat }) => seat === rival);
+  const rivals = rivalsOf(line.state, log.heroSeat).filter(isInPot);
   const comboRanges = [];
   for (const rival of rivals) {
     comboRanges.push(rangeOfSeat(line, rival, board, [first, second]));

@@ -1,5 +1,6 @@
+export { STRONG_DRAW_OUTS } from "./boardRead";
 export { chooseMove, type SeatView } from "./chooseMove";
-export { readHand, type HandReading } from "./handReading";
+export { readHand, withLikelySuits, type HandReading } from "./handReading";
 export { isSolverSpot, preflopPolicyAt } from "./preflopPolicy";
 export { addStats, NO_STATS, ratesOf, statsOfHand, type SeatRates, type SeatStats } from "./seatStats";
 export { PLAY_STYLES, type PlayStyle } from "./styles";

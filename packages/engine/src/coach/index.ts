@@ -1,0 +1,4 @@
+export { analyzeHand, COACH_ASSUMPTIONS } from "./analyzeHand";
+export { countLeaks } from "./countLeaks";
+export { ASSESSMENT_OF, ASSESSMENTS, type Assessment, type CoachReason } from "./findings";
+export { weaknessDrills } from "./weaknessDrills";
