@@ -32,6 +32,7 @@ model User {
   usage       DailyUsage[]
   deals       Deal[]
   records     SyncedRecord[]
+  reports     CoachReport[]
 }
 
 /// All that is left of a deleted account, so that its other devices can be told.
@@ -101,4 +102,25 @@ model SyncedRecord {
   @@id([userId, kind, id])
   @@unique([userId, stamp])
   @@index([userId, kind, deleted, createdAt, id])
+}
+
+/// A report of the coach, and the job that makes it.
+model CoachReport {
+  userId    String   @db.Uuid
+  id        String   @db.Uuid
+  kind      String
+  handIds   String[] @db.Uuid
+  status    String
+  /// JSON text, once the report is Done.
+  body      String?
+  createdAt DateTime
+  /// A report that is still Pending by then has failed.
+  dueAt     DateTime
+  /// Set by the worker that took the job. Only its holder may finish it.
+  lease     String?  @db.Uuid
+  user      User     @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@id([userId, id])
+  @@index([userId, createdAt])
+  @@index([status, dueAt])
 }

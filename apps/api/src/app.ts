@@ -15,6 +15,7 @@ import { accountsRepository } from "./modules/accounts/accountsRepository";
 import { accountsRoutes } from "./modules/accounts/accountsRoutes";
 import { accountsUseCases } from "./modules/accounts/accountsUseCases";
 import { billingRoutes } from "./modules/billing/billingRoutes";
+import { coachRoutes } from "./modules/coach/coachRoutes";
 import { exportsRoutes } from "./modules/exports/exportsRoutes";
 import type { ModuleContext } from "./modules/moduleContext";
 import { recordsRoutes } from "./modules/records/recordsRoutes";
@@ -30,6 +31,7 @@ const MODULES: Module[] = [
   billingRoutes,
   trainingRoutes,
   recordsRoutes,
+  coachRoutes,
   exportsRoutes
 ];
 

@@ -50,6 +50,10 @@ async function furnishedAccount() {
     locale: "es",
     plan: "AI",
     expiresAt: "2099-01-01T00:00:00.000Z",
+    reportId: randomUUID(),
+    kind: "Summary",
+    text: "BTN, 20bb",
+    language: "en",
     confirmation: "DELETE"
   };
   return { user, body };
@@ -130,7 +134,9 @@ describe("the account", () => {
   });
 
   test("is deleted only with the word DELETE, and leaves nothing but its id", async () => {
-    const { user } = await furnishedAccount();
+    const { user, body } = await furnishedAccount();
+    await user.succeed(ENDPOINTS.purchase, body);
+    await user.succeed(ENDPOINTS.askCoach, body);
     const { id, email } = user.signedIn.account;
     const unconfirmed = await user.call(ENDPOINTS.deleteAccount, { confirmation: "yes" });
     assert.deepEqual(unconfirmed.body.error.fields, { confirmation: "type_delete" });

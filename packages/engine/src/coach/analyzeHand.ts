@@ -25,11 +25,12 @@ function readingsOf({ holeCards, board }: HandLog): CardText[][] {
   const [first, second] = withLikelySuits([...holeCards, ...board]);
   const likely = [first, second].map(cardText);
   if (holeCards.every(hasKnownSuit) || rankOf(first) === rankOf(second)) return [likely];
-  const suited = SUITS.map((_, suit) => [first, second].map((card) => cardText(cardOf(rankOf(card), suit)))).find(
-    (cards) =>
-      cards.every((card, index) =>
-        hasKnownSuit(holeCards[index]) ? card === holeCards[index] : !board.includes(card)
-      )
+  const suited = SUITS.map((_, suit) =>
+    [first, second].map((card) => cardText(cardOf(rankOf(card), suit)))
+  ).find((cards) =>
+    cards.every((card, index) =>
+      hasKnownSuit(holeCards[index]) ? card === holeCards[index] : !board.includes(card)
+    )
   );
   return suited && suitOf(first) !== suitOf(second) ? [likely, suited] : [likely];
 }

@@ -41,7 +41,7 @@ function leakOfPlaying({ state }: DecisionSpot, played: PreflopAction): FoundLea
 /** The class one step stronger or weaker: the next pair, or the next kicker. -1 where there is none. */
 function neighbourOf(handClass: number, step: 1 | -1): number {
   const [high, low, suits = ""] = className(handClass);
-  const next = RANKS[RANKS.indexOf(low) + step];
+  const next = RANKS[RANKS.findIndex((rank) => rank === low) + step];
   if (next === undefined || (high !== low && next === high)) return -1;
   return classIndex(high === low ? next + next : high + next + suits);
 }
@@ -69,7 +69,8 @@ export function judgeByReference(spot: DecisionSpot, reference: Reference): Find
   const isRight = reference.right.includes(played);
   const isPlayable = reference.shares.fold <= 1 - EDGE_SHARE;
 
-  if (isPlayable && isOversized(spot, reference)) return { reason: "oversized", betterLine, leak: "betSizing" };
+  if (isPlayable && isOversized(spot, reference))
+    return { reason: "oversized", betterLine, leak: "betSizing" };
   if (isRight) return { reason: "followsReference" };
   if (played !== "fold" && isPlayable) return { reason: "otherWayIn", betterLine };
   if (isAtEdge(spot) && !isOversized(spot, reference)) return { reason: "edgeOfRange", betterLine };

@@ -45,7 +45,10 @@ const SEED = 1;
 type RangedWorth = HandWorth & Pick<DecisionReview, "ranges">;
 
 /** Where there is a verdict, its ranges are used, so that the figures agree with it. */
-function* worthAt({ log, actionIndex }: DecisionSpot, verdict: AllInVerdict | null): Sliced<RangedWorth | null> {
+function* worthAt(
+  { log, actionIndex }: DecisionSpot,
+  verdict: AllInVerdict | null
+): Sliced<RangedWorth | null> {
   if (verdict?.kind === "shove") return null;
   const neededUnderIcm = allInPrice(log, actionIndex)?.underIcm ?? null;
   const random = seededRandom(SEED);
@@ -95,7 +98,12 @@ export function* reviewDecision(
   const isPriced = street !== "preflop" || verdict !== null || (worth !== null && isForShowdown(spot));
   const reference = isPriced ? null : referenceFor(log, actionIndex);
   yield;
-  const { reason, betterLine = null, leak = null, foldsNeeded = null } = judge(spot, verdict, reference, worth);
+  const {
+    reason,
+    betterLine = null,
+    leak = null,
+    foldsNeeded = null
+  } = judge(spot, verdict, reference, worth);
   return {
     actionIndex,
     street,

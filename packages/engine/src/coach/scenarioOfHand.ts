@@ -20,7 +20,8 @@ import {
 } from "../scenarios";
 import { isAggressive } from "./decisionSpot";
 
-const inBigBlinds = (chips: number, { bigBlind }: HandLog): number => Math.round((10 * chips) / bigBlind) / 10;
+const inBigBlinds = (chips: number, { bigBlind }: HandLog): number =>
+  Math.round((10 * chips) / bigBlind) / 10;
 
 function lineBefore(log: HandLog, actionCount: number): LineAction[] {
   return log.actions.slice(0, actionCount).flatMap((action, index): LineAction[] => {

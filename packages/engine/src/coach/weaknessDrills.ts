@@ -46,7 +46,11 @@ function handsToDeal(scenario: Scenario, held: HandLog, leak: string, random: Ra
   const barelyIn = CLASSES_BY_STRENGTH.filter((hand) => passes[hand] <= 0.5).slice(-EDGE_WIDTH);
   const [missed, other] = TIGHT_LEAKS.includes(leak) ? [barelyIn, barelyOut] : [barelyOut, barelyIn];
   const [first, second] = withLikelySuits(held.holeCards);
-  const hands = new Set([classOf(first, second), ...drawSome(missed, 2, random), ...drawSome(other, 1, random)]);
+  const hands = new Set([
+    classOf(first, second),
+    ...drawSome(missed, 2, random),
+    ...drawSome(other, 1, random)
+  ]);
   return drawSome([...hands], hands.size, random).map(className);
 }
 

@@ -1,1 +1,1 @@
-export { ASSUMPTIONS, readScenario, type Assumption, type ScenarioReading } from "./readScenario";
+export { readScenario, type Assumption, type ScenarioReading } from "./readScenario";

@@ -8,7 +8,7 @@ import {
   type ScenarioFault
 } from "@trainer/engine/scenarios";
 
-import { LIMITS, type Locale } from "../schemas";
+import { ASSUMPTIONS, LIMITS, type Locale } from "../schemas";
 import { placeFigures } from "./figures";
 import { idleWords, spell, strayWords } from "./leftovers";
 import { joinPhrases } from "./phrases";
@@ -18,18 +18,6 @@ import { findDeeds, findHero } from "./roles";
 import { tidy, tokenize } from "./tokenize";
 import { isKind } from "./tokens";
 
-/** What a request left out or left open, and the reader filled in. */
-export const ASSUMPTIONS = [
-  "tableSize",
-  "stage",
-  "heroStack",
-  "villainStacks",
-  "seat",
-  "action",
-  "raiseSize",
-  "offsuit",
-  "randomHand"
-] as const;
 export type Assumption = (typeof ASSUMPTIONS)[number];
 
 export interface ScenarioReading {

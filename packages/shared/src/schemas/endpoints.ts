@@ -15,6 +15,14 @@ import {
   signUpSchema,
   signedInSchema
 } from "./account";
+import {
+  coachReportSchema,
+  recentReportsSchema,
+  reportIdSchema,
+  reportRequestSchema,
+  scenarioReadingSchema,
+  scenarioTextSchema
+} from "./coach";
 import { pullReplySchema, pullRequestSchema, pushReplySchema, pushRequestSchema } from "./sync";
 
 /** One JSON call, as both the server and the app know it. */
@@ -89,7 +97,16 @@ export const ENDPOINTS = {
   cancelRenewal: { method: "POST", path: "/api/billing/cancel", reply: accountStatusSchema },
   grantPlan: { method: "POST", path: "/api/billing/grant", body: grantSchema, reply: accountStatusSchema },
   push: { method: "POST", path: "/api/sync/push", body: pushRequestSchema, reply: pushReplySchema },
-  pull: { method: "POST", path: "/api/sync/pull", body: pullRequestSchema, reply: pullReplySchema }
+  pull: { method: "POST", path: "/api/sync/pull", body: pullRequestSchema, reply: pullReplySchema },
+  askCoach: { method: "POST", path: "/api/coach/ask", body: reportRequestSchema, reply: coachReportSchema },
+  coachReport: { method: "POST", path: "/api/coach/report", body: reportIdSchema, reply: coachReportSchema },
+  recentReports: { method: "GET", path: "/api/coach/reports", reply: recentReportsSchema },
+  readScenario: {
+    method: "POST",
+    path: "/api/coach/scenario",
+    body: scenarioTextSchema,
+    reply: scenarioReadingSchema
+  }
 } as const satisfies Record<string, Endpoint>;
 
 /** The sign-in page for the system browser. It takes OAuth's query for a code with PKCE, and `ui_locales`. */

@@ -1,4 +1,6 @@
 export * from "./account";
+export * from "./coach";
+export * from "./coachReport";
 export * from "./endpoints";
 export * from "./errors";
 export * from "./hand";

@@ -8,6 +8,7 @@ import { z } from "zod";
 
 import { routeSchema } from "../../http/serveEndpoint";
 import { isoTime } from "../../lib/clock";
+import { coachRepository } from "../coach/coachRepository";
 import type { ModuleContext } from "../moduleContext";
 import { recordsRepository } from "../records/recordsRepository";
 import { trainingRepository } from "../training/trainingRepository";
@@ -15,6 +16,7 @@ import { csvExport, jsonExport } from "./exportsUseCases";
 
 export function exportsRoutes(api: FastifyInstance, { database, accounts, clock }: ModuleContext): void {
   const records = recordsRepository(database);
+  const reports = coachRepository(database);
   const training = trainingRepository(database);
 
   function serveFile(
@@ -42,6 +44,7 @@ export function exportsRoutes(api: FastifyInstance, { database, accounts, clock 
         ...Object.fromEntries(
           RECORD_KINDS.map((kind) => [EXPORT_SECTIONS[kind], records.livePages(account.id, kind)])
         ),
+        coachReports: reports.pages(account.id),
         dailyUsage: [(await training.usageHistory(account.id)).map((day) => JSON.stringify(day))]
       })
   );

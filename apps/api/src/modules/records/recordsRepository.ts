@@ -27,8 +27,11 @@ export interface RecordsRepository {
     cursor: number,
     count: number
   ): Promise<{ kind: string; json: string; stamp: bigint }[]>;
-  /** The JSON text of the live records, oldest first, a page at a time. */
-  livePages(userId: string, kind: RecordKind): AsyncIterable<string[]>;
+  /** The JSON text of the live records, oldest first, a page at a time; only those `containing` a text, if given. */
+  livePages(userId: string, kind: RecordKind, containing?: string): AsyncIterable<string[]>;
+  countLive(userId: string, kind: RecordKind, containing?: string): Promise<number>;
+  /** The JSON text of those of these records that are live, in no order. */
+  findLive(userId: string, kind: RecordKind, ids: string[]): Promise<string[]>;
 }
 
 const PAGE_SIZE = 200;
@@ -101,12 +104,22 @@ export function recordsRepository(database: Database): RecordsRepository {
     changedSince: (userId, cursor, count) => database.$queryRaw`
       SELECT "kind", "json", "stamp" FROM "SyncedRecord"
       WHERE "userId" = ${userId}::uuid AND "stamp" > ${cursor}::bigint ORDER BY "stamp" ${firstRows(count)}`,
-    async *livePages(userId, kind) {
+    countLive: (userId, kind, containing) =>
+      database.syncedRecord.count({
+        where: { userId, kind, deleted: false, json: { contains: containing } }
+      }),
+    async findLive(userId, kind, ids) {
+      const where = { userId, kind, deleted: false, id: { in: ids } };
+      const rows = await database.syncedRecord.findMany({ select: { json: true }, where });
+      return rows.map(({ json }) => json);
+    },
+    async *livePages(userId, kind, containing) {
+      const matching = containing ? Prisma.sql`AND strpos("json", ${containing}) > 0` : Prisma.empty;
       let after = { time: "-infinity", id: "00000000-0000-0000-0000-000000000000" };
       for (;;) {
         const rows = await database.$queryRaw<{ json: string; time: string; id: string }[]>`
           SELECT "json", "createdAt"::text AS "time", "id" FROM "SyncedRecord"
-          WHERE "userId" = ${userId}::uuid AND "kind" = ${kind} AND NOT "deleted"
+          WHERE "userId" = ${userId}::uuid AND "kind" = ${kind} AND NOT "deleted" ${matching}
             AND ("createdAt", "id") > (${after.time}::text::timestamp, ${after.id}::uuid)
           ORDER BY "createdAt", "id" ${firstRows(PAGE_SIZE)}`;
         yield rows.map(({ json }) => json);
