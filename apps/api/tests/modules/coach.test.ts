@@ -186,10 +186,10 @@ test("the career summary counts what was recorded, and keeps currencies apart", 
     ],
     runs: { played: 6, finished: 4, paid: 1, won: 1, usualExit: "Bubble" },
     drills: {
-      attempts: 12,
-      correct: 6,
-      weakestPosition: { group: "BB", attempts: 5, correct: 2 },
-      weakestStage: { group: "ITM", attempts: 12, correct: 6 }
+      right: 6,
+      total: 12,
+      weakestPosition: { group: "BB", right: 2, total: 5 },
+      weakestStage: { group: "ITM", right: 6, total: 12 }
     },
     leaks: [{ leak: "tilt", count: 1 }]
   });

@@ -1,4 +1,4 @@
-import type { Locale } from "../schemas";
+import { LIMITS, type Locale } from "../schemas";
 import { CHINESE_NUMERAL, readChineseNumeral } from "./numerals";
 import type { Meaning, Token } from "./tokens";
 import { CHINESE } from "./vocabulary/chinese";
@@ -18,6 +18,8 @@ const LOOKALIKES = ["at", "ta", "ja"];
 const sticky = (pattern: string): RegExp => new RegExp(pattern, "y");
 const rankOf = (text: string): string => (text === "10" ? "T" : text.toUpperCase());
 const cardOf = (rank: string, suit: string): string => rankOf(rank) + (SUIT_LETTERS[suit] ?? suit);
+/** Hundreds of digits would read as Infinity, which JSON cannot carry. */
+const numberToken = (value: number): Meaning => ({ kind: "number", value: Math.min(value, LIMITS.chips) });
 
 const NOTATION: Rule[] = [
   [
@@ -44,9 +46,9 @@ const NOTATION: Rule[] = [
   // A comma is a decimal mark only where it cannot be parting two items, as it does in "77,22bb".
   [
     sticky("[0-4],\\d\\d(?!\\d)|\\d+(\\.\\d+|,\\d(?!\\d| ?-?(max|handed|人)))?"),
-    ([text]) => ({ kind: "number", value: Number(text.replace(",", ".")) })
+    ([text]) => numberToken(Number(text.replace(",", ".")))
   ],
-  [CHINESE_NUMERAL, ([text]) => ({ kind: "number", value: readChineseNumeral(text) })]
+  [CHINESE_NUMERAL, ([text]) => numberToken(readChineseNumeral(text))]
 ];
 
 /** Alternatives are rules of their own, so that the longest wins whatever their order. */

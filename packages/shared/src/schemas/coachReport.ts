@@ -52,7 +52,7 @@ const leakDrillsSchema = leakCountSchema.extend({
 });
 export type LeakDrills = z.infer<typeof leakDrillsSchema>;
 
-const accuracySchema = z.object({ attempts: countSchema, correct: countSchema });
+const scoreSchema = z.object({ right: countSchema, total: countSchema });
 
 export const REPORT_BODIES = {
   HandAnalysis: z.object({
@@ -81,9 +81,9 @@ export const REPORT_BODIES = {
       won: countSchema,
       usualExit: stageSchema.nullable()
     }),
-    drills: accuracySchema.extend({
-      weakestPosition: accuracySchema.extend({ group: positionSchema }).nullable(),
-      weakestStage: accuracySchema.extend({ group: stageSchema }).nullable()
+    drills: scoreSchema.extend({
+      weakestPosition: scoreSchema.extend({ group: positionSchema }).nullable(),
+      weakestStage: scoreSchema.extend({ group: stageSchema }).nullable()
     }),
     leaks: z.array(leakCountSchema)
   })

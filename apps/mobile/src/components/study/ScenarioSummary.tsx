@@ -4,7 +4,7 @@ import { StageBadge } from "@/components/icm";
 import { AppText, Badge, Column, Row } from "@/components/kit";
 import { useScenarioWords } from "@/hooks/study/useScenarioWords";
 
-export function ScenarioSummary({ scenario }: { scenario: Scenario }) {
+export function ScenarioSummary({ scenario, hideHand }: { scenario: Scenario; hideHand?: boolean }) {
   const words = useScenarioWords();
   return (
     <Column gap="xs">
@@ -18,7 +18,7 @@ export function ScenarioSummary({ scenario }: { scenario: Scenario }) {
           {sentence}
         </AppText>
       ))}
-      {[words.opponents(scenario), words.hand(scenario)].map((sentence) => (
+      {[words.opponents(scenario), ...(hideHand ? [] : [words.hand(scenario)])].map((sentence) => (
         <AppText key={sentence} variant="small" tone="muted">
           {sentence}
         </AppText>
