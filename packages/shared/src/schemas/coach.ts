@@ -34,14 +34,14 @@ const reportHeadingSchema = z.object({
 export type ReportHeading = z.infer<typeof reportHeadingSchema>;
 export const recentReportsSchema = z.object({ reports: z.array(reportHeadingSchema) });
 
-const reportOf = <Kind extends ReportKind>(kind: Kind) =>
-  reportHeadingSchema.extend({ kind: z.literal(kind), body: REPORT_BODIES[kind].nullable() });
+const reportOf = <Kind extends ReportKind, Body extends z.ZodType>(kind: Kind, body: Body) =>
+  reportHeadingSchema.extend({ kind: z.literal(kind), body: body.nullable() });
 
 /** `body` is null until the report is Done. */
 export const coachReportSchema = z.discriminatedUnion("kind", [
-  reportOf("HandAnalysis"),
-  reportOf("WeaknessPlan"),
-  reportOf("Summary")
+  reportOf("HandAnalysis", REPORT_BODIES.HandAnalysis),
+  reportOf("WeaknessPlan", REPORT_BODIES.WeaknessPlan),
+  reportOf("Summary", REPORT_BODIES.Summary)
 ]);
 export type CoachReport = z.infer<typeof coachReportSchema>;
 

@@ -45,8 +45,11 @@ export function coachWorker({ repository, clock, writeBody, onFault }: WorkerDep
   }
 
   async function perform(job: LeasedJob, dueAt: number): Promise<void> {
-    const body = await writeBody(job, (work) => runUntil(dueAt, work)).catch(onFault);
-    await repository.finish(job, body ?? null);
+    const body = await writeBody(job, (work) => runUntil(dueAt, work)).catch((error) => {
+      onFault(error);
+      return null;
+    });
+    await repository.finish(job, body);
   }
 
   async function emptyQueue(): Promise<void> {
