@@ -1,11 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { HANDS_PER_ANALYSIS } from "@trainer/shared/schemas";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { HandFinder } from "@/components/hands/HandFinder";
 import { HandRow } from "@/components/hands/HandRow";
-import { Button, EmptyState } from "@/components/kit";
+import { Button, EmptyState, LongList } from "@/components/kit";
 import { RecordsPending } from "@/components/records";
 import { useHandPicker } from "@/hooks/coach/useHandPicker";
 import { Screen } from "@/layout";
@@ -45,7 +44,7 @@ export function HandPickerView({ onBack, onRecord, onAsk }: HandPickerViewProps)
       <View style={ROW}>
         <HandFinder {...list} />
       </View>
-      <FlashList
+      <LongList
         data={list.matches}
         extraData={picked}
         keyExtractor={({ id }) => id}
