@@ -19,6 +19,8 @@ export function setTextSize(scale: number): void {
 
   const rules = shownElements()
     .filter((element) => textNodesOf(element).length > 0 || element.matches("input, textarea"))
+    // Text that ignores the setting must stay free to shrink with its box, as the table's does.
+    .filter((element) => allowedScale(element, scale) > 1)
     .map((element) => {
       const { fontSize, lineHeight } = getComputedStyle(element);
       const allowed = allowedScale(element, scale);
