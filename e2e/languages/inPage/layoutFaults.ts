@@ -95,7 +95,9 @@ export function layoutFaults(): Fault[] {
   const escapes = (line: Line): Fault[] =>
     AXES.flatMap((axis) => escapeOf(line, axis) ?? []).map((kind) => fault(kind, line.element));
   // The part that an ellipsis stands for still has a place, but is not drawn.
-  const drawn = lines.filter((line) => !escapes(line).some(({ kind }) => kind === "truncated"));
+  const whole = lines.filter((line) => !escapes(line).some(({ kind }) => kind === "truncated"));
+  // A chart's clipped copy of a label recolours the label under it.
+  const drawn = whole.filter(({ element }) => !element.closest("svg [clip-path]"));
 
   return [
     ...lines.flatMap(escapes),

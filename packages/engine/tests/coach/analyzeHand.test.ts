@@ -163,5 +163,5 @@ test("any hand, cut short or with a stack and a suit unknown, gets legal advice 
       );
     }
   });
-  fc.assert(advises, { seed: 7, numRuns: Number(process.env.RUNS ?? 80) });
+  fc.assert(advises, { seed: 7, numRuns: 100 });
 });

@@ -3,8 +3,8 @@ import type { AnalyzedHand, DecisionReview } from "@trainer/shared/schemas";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Column, StatLine } from "@/components/kit";
-import { useFormat } from "@/i18n";
 import { useAnalysisWords } from "@/hooks/coach/useAnalysisWords";
+import { useFormat } from "@/i18n";
 
 /** The numbers behind an assessment. A figure that does not apply is left out. */
 export function DecisionFigures({ hand, decision }: { hand: AnalyzedHand; decision: DecisionReview }) {

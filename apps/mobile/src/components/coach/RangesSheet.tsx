@@ -27,7 +27,9 @@ export function RangesSheet({ hand, decision: { ranges, verdict }, onClose }: Ra
           </AppText>
           {ranges.map(({ seat, weights }) => {
             const label = t("ranges.of", { name: seatName(seat) });
-            const shares = weights.map((percent) => percent / 100);
+            // Each action thins a range, so it is drawn against its own likeliest class.
+            const likeliest = Math.max(1, ...weights);
+            const shares = weights.map((percent) => percent / likeliest);
             return (
               <Column key={seat} gap="sm">
                 <AppText bold>{label}</AppText>

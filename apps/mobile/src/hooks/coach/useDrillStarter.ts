@@ -1,4 +1,4 @@
-import { type Scenario } from "@trainer/engine/scenarios";
+import type { Scenario } from "@trainer/engine/scenarios";
 import { spotSchema } from "@trainer/shared/schemas";
 import { useRef } from "react";
 

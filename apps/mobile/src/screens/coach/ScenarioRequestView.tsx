@@ -4,7 +4,7 @@ import { CallFailure } from "@/components/coach/CallFailure";
 import { EngineNote } from "@/components/coach/EngineNote";
 import { ReadingPanels } from "@/components/coach/ReadingPanels";
 import { FormTextField } from "@/components/forms/FormTextField";
-import { Button, Panel, ListRow } from "@/components/kit";
+import { Button, ListRow, Panel } from "@/components/kit";
 import { SaveProblemSheet } from "@/components/records";
 import { useDrillStarter } from "@/hooks/coach/useDrillStarter";
 import { useScenarioRequest } from "@/hooks/coach/useScenarioRequest";
@@ -55,7 +55,15 @@ export function ScenarioRequestView({ onBack, onDrill }: ScenarioRequestViewProp
           <Panel title={t("scenario.examples")}>
             {EXAMPLES.map((example) => {
               const text = t(`scenario.example.${example}`);
-              return <ListRow key={example} title={text} trailing={null} onPress={() => setText(text)} />;
+              return (
+                <ListRow
+                  key={example}
+                  icon="plus"
+                  title={text}
+                  trailing={null}
+                  onPress={() => setText(text)}
+                />
+              );
             })}
           </Panel>
         )
