@@ -5,6 +5,6 @@ import type { Tone } from "@/theme";
 export const ACTION_TONES: Record<PreflopAction, Tone> = {
   fold: "muted",
   call: "positive",
-  raise: "warning",
-  shove: "danger"
+  raise: "danger",
+  shove: "text"
 };

@@ -7,6 +7,7 @@ import { AppText, Button, Column, IconButton, Panel, Row } from "@/components/ki
 import type { ScenarioFormProps } from "@/hooks/study/useScenarioBuilder";
 import { useSpotChoices } from "@/hooks/study/useSpotChoices";
 import { usePokerWords } from "@/i18n";
+import { usePalette } from "@/theme";
 import { nextLineAction, takesSize } from "@/utilities/study/scenarioForm";
 
 import { ScenarioAmount, ScenarioSelect } from "./FormFields";
@@ -14,6 +15,7 @@ import { ScenarioAmount, ScenarioSelect } from "./FormFields";
 export function ActionLineFields({ control, values, errorAt }: ScenarioFormProps) {
   const { t } = useTranslation("study");
   const poker = usePokerWords();
+  const palette = usePalette();
   const seats = useSpotChoices().positions(positionsFor(values.tableMax));
   const types = LINE_ACTIONS.map((value) => ({ value, label: poker.actionLabel(value) }));
   const { fields, append, remove } = useFieldArray({ control, name: "actionLine" });
@@ -27,7 +29,16 @@ export function ActionLineFields({ control, values, errorAt }: ScenarioFormProps
         const action = values.actionLine[index] ?? field;
         const error = errorAt(`line.${action.position}`);
         return (
-          <Column key={field.id} gap="xs">
+          <Column key={field.id} gap="xs" style={{ borderTopWidth: 1, borderColor: palette.border }}>
+            <Row justify="space-between">
+              <AppText bold>{poker.position(action.position)}</AppText>
+              <IconButton
+                icon="trash"
+                tone="muted"
+                label={t("builder.line.remove", { position: poker.position(action.position) })}
+                onPress={() => remove(index)}
+              />
+            </Row>
             <Row align="flex-start" wrap>
               <ScenarioSelect
                 control={control}
@@ -41,8 +52,6 @@ export function ActionLineFields({ control, values, errorAt }: ScenarioFormProps
                 label={t("builder.line.action")}
                 options={types}
               />
-            </Row>
-            <Row justify="flex-end">
               {takesSize(action) && (
                 <ScenarioAmount
                   control={control}
@@ -51,12 +60,6 @@ export function ActionLineFields({ control, values, errorAt }: ScenarioFormProps
                   hint={t("builder.line.sizeHint")}
                 />
               )}
-              <IconButton
-                icon="trash"
-                tone="muted"
-                label={t("builder.line.remove", { position: poker.position(action.position) })}
-                onPress={() => remove(index)}
-              />
             </Row>
             {error && (
               <AppText variant="small" tone="danger" role="alert">

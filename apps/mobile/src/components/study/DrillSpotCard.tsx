@@ -8,6 +8,8 @@ import { useScenarioWords } from "@/hooks/study/useScenarioWords";
 import { useFormat } from "@/i18n";
 import type { DrillHand } from "@/utilities/study/drillHand";
 
+import { SeatStrip } from "./SeatStrip";
+
 export function DrillSpotCard({ hand: { scenario, log } }: { hand: DrillHand }) {
   const { t } = useTranslation("study");
   const format = useFormat();
@@ -21,8 +23,7 @@ export function DrillSpotCard({ hand: { scenario, log } }: { hand: DrillHand }) 
   }));
   const facts = [
     t("drill.pot", { pot: format.bigBlinds(pot / log.bigBlind, 2) }),
-    t("drill.field", { left: log.tournament?.playersLeft, paid: log.tournament?.payouts.length }),
-    words.opponents(scenario)
+    t("drill.field", { left: log.tournament?.playersLeft, paid: log.tournament?.payouts.length })
   ];
 
   return (
@@ -44,6 +45,7 @@ export function DrillSpotCard({ hand: { scenario, log } }: { hand: DrillHand }) 
           </AppText>
         ))}
       </Column>
+      <SeatStrip log={log} />
       <Column gap="none">
         {facts.map((fact) => (
           <AppText key={fact} variant="small" tone="muted" centered>

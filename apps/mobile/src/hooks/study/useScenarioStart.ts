@@ -7,6 +7,7 @@ import { useUserValue } from "../records/useUserValue";
 export interface ScenarioStart extends Loading {
   form: ScenarioForm;
   keepForm: (form: ScenarioForm) => Promise<boolean>;
+  draftFailed: boolean;
 }
 
 /** The builder opens as it was left, so that leaving it loses nothing. */
@@ -17,6 +18,7 @@ export function useScenarioStart(): ScenarioStart {
     status: kept.isLoading ? "loading" : status,
     retry,
     form: kept.value ?? FIRST_FORM,
-    keepForm: kept.set
+    keepForm: kept.set,
+    draftFailed: kept.writeFailed
   };
 }

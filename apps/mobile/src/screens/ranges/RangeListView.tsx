@@ -1,8 +1,7 @@
-import { FlashList } from "@shopify/flash-list";
 import type { RecordOf } from "@trainer/shared/schemas";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Button, Column, EmptyState, Tappable, useSurfaces } from "@/components/kit";
+import { AppText, Button, Column, EmptyState, LongList, Tappable, useSurfaces } from "@/components/kit";
 import { RecordMarks, RecordsPending } from "@/components/records";
 import { useRangeWords } from "@/hooks/ranges/useRangeWords";
 import { useRecords } from "@/hooks/records/useRecords";
@@ -51,7 +50,7 @@ export function RangeListView({ onBack, onAdd, onOpen }: RangeListViewProps) {
       ) : records.length === 0 ? (
         <EmptyState icon="grid" title={t("empty.title")} hint={t("empty.hint")} />
       ) : (
-        <FlashList
+        <LongList
           data={records}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <RangeCard range={item} onPress={() => onOpen(item.id)} />}

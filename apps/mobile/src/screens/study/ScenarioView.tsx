@@ -10,6 +10,7 @@ import { ScenarioFaultList } from "@/components/study/ScenarioFaultList";
 import { TableFields } from "@/components/study/TableFields";
 import { useScenarioBuilder } from "@/hooks/study/useScenarioBuilder";
 import { useScenarioStart, type ScenarioStart } from "@/hooks/study/useScenarioStart";
+import { useErrorText } from "@/i18n";
 import { Screen } from "@/layout";
 
 interface Exits {
@@ -31,6 +32,7 @@ export function ScenarioView(exits: Exits) {
 
 function OpenBuilder({ start, onBack, onStart, onOpenRanges }: Exits & { start: ScenarioStart }) {
   const { t } = useTranslation("study");
+  const errorText = useErrorText();
   const { form, hasPassed, ...builder } = useScenarioBuilder(start.form, start.keepForm);
   const [sheet, setSheet] = useState<"faults" | "saved" | null>(null);
   const closeSheet = () => setSheet(null);
@@ -63,6 +65,7 @@ function OpenBuilder({ start, onBack, onStart, onOpenRanges }: Exits & { start: 
         <Chip label={t("builder.random")} style={GROW} onPress={builder.randomize} />
         <Chip label={t("saved.title")} style={GROW} onPress={() => setSheet("saved")} />
       </Row>
+      {start.draftFailed && <Notice kind="error" message={errorText("storage_failed")} />}
       <TableFields {...form} />
       <ActionLineFields {...form} />
       <ReferenceFields {...form} onOpenRanges={onOpenRanges} />
