@@ -325,6 +325,7 @@ describe("paging and export", () => {
       exportedAt: serverTime,
       account,
       ...{ hands, sessions, runs, scenarios, ranges, drillAttempts },
+      coachReports: [],
       dailyUsage: [{ utcDate: usage.utcDate, soloHands: 1 }]
     });
   });
