@@ -1,5 +1,8 @@
 // Exports the app's bundles: `web` to apps/mobile/dist/web, `ios android` to apps/mobile/dist/phones.
 import { spawnSync } from "node:child_process";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import path from "node:path";
+import { gzipSync } from "node:zlib";
 
 const platforms = process.argv.slice(2);
 const outputDir = platforms.includes("web") ? "dist/web" : "dist/phones";
@@ -24,3 +27,12 @@ const run = spawnSync(
   }
 );
 process.exitCode = run.status ?? 1;
+
+// The API serves these copies, so that it compresses nothing while it runs.
+if (run.status === 0 && platforms.includes("web")) {
+  const webDir = path.join("apps/mobile", outputDir);
+  for (const name of readdirSync(webDir, { recursive: true, encoding: "utf8" })) {
+    const file = path.join(webDir, name);
+    if (/\.(js|ttf)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }));
+  }
+}

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { describe, test } from "node:test";
+import { gzipSync } from "node:zlib";
 
 import { ENDPOINTS, EXPORT_PATHS, HOSTED_SIGN_IN_PATH, RECORD_KINDS } from "@trainer/shared/schemas";
 import jwt from "jsonwebtoken";
@@ -165,6 +166,7 @@ describe("the web app", () => {
   mkdirSync(path.join(webDir, "_expo"));
   writeFileSync(path.join(webDir, "index.html"), "the app");
   writeFileSync(path.join(webDir, BUNDLE), "the bundle");
+  writeFileSync(path.join(webDir, `${BUNDLE}.gz`), gzipSync("the bundle"));
 
   test("is served for every screen, with only hashed files cached", async () => {
     const { url } = await api.serve({ WEB_DIR: webDir });
@@ -180,6 +182,22 @@ describe("the web app", () => {
       assert.deepEqual(await (await fetch(url + missing)).json(), { error: { code: "not_found" } });
     }
     for (const malformed of ["/%zz", "/%00"]) assert.equal((await fetch(url + malformed)).status, 400);
+  });
+
+  test("is sent compressed to a browser that accepts it", async () => {
+    const { url } = await api.serve({ WEB_DIR: webDir });
+    for (const [accepted, sent] of [
+      ["gzip, deflate, br", "gzip"],
+      ["identity", null]
+    ]) {
+      const response = await fetch(url + BUNDLE, { headers: { "accept-encoding": accepted! } });
+      assert.deepEqual(
+        [await response.text(), response.headers.get("content-encoding")],
+        ["the bundle", sent]
+      );
+      assert.match(response.headers.get("content-type")!, /javascript/);
+      assert.match(response.headers.get("vary")!, /accept-encoding/i);
+    }
   });
 
   test("may run over plain http and reach the Sentry host", async () => {
