@@ -1,5 +1,6 @@
 export { CLASSES_BY_SHOVE_VALUE, CLASSES_BY_STRENGTH, topRange } from "./classOrders";
 export { equityVsRange, preflopEquity } from "./preflopEquity";
+export { prepareTables } from "./prepareTables";
 export { postBlinds, type PushFoldSpot } from "./pushFold/spot";
 export { preparePushFold, type PushFoldStrategy } from "./pushFold/strategy";
 export { allInLuck, type AllInLuck } from "./verdicts/allInLuck";

@@ -1,3 +1,4 @@
+import { prepareTables } from "@trainer/engine/solver";
 import {
   standingOf,
   startRun,
@@ -14,6 +15,7 @@ import { runInSlices } from "@/utilities/runInSlices";
 
 import { useAccount } from "../account/useAccount";
 import type { StalledWrite } from "../records/useRecordSaver";
+import { useSlicedWork } from "../useSlicedWork";
 import { useRunEnding } from "./useRunEnding";
 import { useSittingStore } from "./useSitting";
 
@@ -42,6 +44,8 @@ export function useRunStarter(onStarted?: () => void): RunStarter {
   const { usage, allows } = useAccount();
   const [held, setHeld] = useState<{ obstacle: RunStarter["obstacle"]; wish: RunWish } | null>(null);
   const isStarting = useRef(false);
+  // Done while the player is choosing, so that no move at the table pays for it.
+  useSlicedWork(prepareTables);
 
   async function begin(wish: RunWish) {
     if (isStarting.current) return;
