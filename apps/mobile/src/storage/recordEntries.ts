@@ -26,8 +26,8 @@ export const SYNCED = "synced/";
 export const pathOf = (kind: RecordKind, id: string): string => `${kind}/${id}`;
 export const pathOfEdit = ({ kind, record }: RecordEdit): string => pathOf(kind, record.id);
 
-/** Few enough that checking them fits between two frames on a phone. */
-const ENTRIES_PER_READ = 50;
+/** Few enough that parsing them fits between two frames on a phone. */
+const ENTRIES_PER_READ = 200;
 
 /** Reads every entry under a prefix, a few at a time. A damaged one is counted and left where it is. */
 export async function readEntries<Value>(

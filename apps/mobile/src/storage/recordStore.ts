@@ -1,6 +1,7 @@
 import { type PushAnswer, type RecordEdit, type RecordKind, recordEditSchema } from "@trainer/shared/schemas";
 
 import { takingTurns } from "../utilities/takingTurns";
+import { editOutlineOf } from "./editOutline";
 import { EditQueue } from "./editQueue";
 import { type KeyValueStore, parseStored } from "./keyValueStore";
 import { type QueuedEdit, SYNCED, pathOf, pathOfEdit, readEntries } from "./recordEntries";
@@ -82,7 +83,7 @@ export class RecordStore {
 
   private async readAll(kind: RecordKind): Promise<RecordEdit[]> {
     await this.queue.load();
-    const { values, damaged } = await readEntries(this.store, SYNCED + pathOf(kind, ""), recordEditSchema);
+    const { values, damaged } = await readEntries(this.store, SYNCED + pathOf(kind, ""), editOutlineOf(kind));
     if (damaged > 0) this.onDamagedCopy();
     const queued = this.queue.all().map(({ edit }) => edit);
     return values.concat(queued.filter((edit) => edit.kind === kind));
