@@ -66,7 +66,7 @@ export function dealHand(run: RunState, random: RandomSource): RunState {
     }
   };
   const cards = drawCards(random, 2 * players.length + BOARD_SIZES.river);
-  const holeCards = players.map(() => cards.splice(0, 2));
+  const holeCards = players.map(() => cards.splice(0, 2).sort((first, second) => second - first));
   const deal = { opening, chairs, holeCards, board: cards };
   return { ...run, lastBigBlindChair: bigBlindChair, hand: { deal, actions: [] } };
 }
