@@ -4,7 +4,6 @@ import { LIMITS } from "./limits";
 import { currencySchema, daySchema, moneySchema, nameSchema, notesSchema, playerCountSchema } from "./values";
 
 export const SESSION_TYPES = ["LiveMTT", "OnlineMTT", "Cash"] as const;
-export type SessionType = (typeof SESSION_TYPES)[number];
 
 export const sessionDraftSchema = z
   .object({
