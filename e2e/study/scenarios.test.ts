@@ -18,6 +18,28 @@ test("a Free user meets the upgrade panel on every study screen", async () => {
   }
 });
 
+test("after a downgrade, ranges and scenarios can be read and deleted, but not used", async () => {
+  const user = await createUser(app, { plan: "Pro" });
+  await user.seed("range", [sampleRecord("range", { name: "Steal" })]);
+  await user.seed("scenario", [sampleRecord("scenario")]);
+  await user.expirePlan();
+  const page = await openSignedIn(app, user);
+
+  await page.goto("/ranges");
+  await page.getByText("Steal").click();
+  await button(page, "Save: needs the Pro plan").waitFor();
+  await button(page, "Delete range").click();
+  await button(page, "Delete").click();
+  await button(page, "See plans").waitFor();
+
+  await page.goto("/scenario");
+  await button(page, "Start: needs the Pro plan").waitFor();
+  await button(page, "Saved scenarios").click();
+  await page.getByRole("button", { name: /^Delete / }).click();
+  await button(page, "Delete").click();
+  await button(page, "See plans").waitFor();
+});
+
 test("Validate lists every reason, and Start waits for a pass with no change since", async () => {
   const { page, user } = await openAsPro(app, "/scenario");
   const stack = page.getByLabel("Your stack, in BB");

@@ -1,7 +1,7 @@
 import { Stack, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { PlanGate } from "@/components/plans";
+import { KeptPlanGate } from "@/components/plans";
 import { RangeEditorView } from "@/screens/ranges/RangeEditorView";
 import { goBack } from "@/utilities/goBack";
 
@@ -11,10 +11,10 @@ export default function RangeEditorRoute() {
   const { t } = useTranslation("ranges");
   const { id } = useLocalSearchParams<{ id?: string }>();
   return (
-    <PlanGate feature="ranges" title={t("editor.title")} onBack={leave}>
+    <KeptPlanGate kind="range" feature="ranges" title={t("editor.title")} onBack={leave}>
       {/* On iOS a stroke to the right would otherwise swipe the screen away. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <RangeEditorView key={id} id={id || undefined} onClose={leave} />
-    </PlanGate>
+    </KeptPlanGate>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { PlanGate } from "@/components/plans";
+import { KeptPlanGate } from "@/components/plans";
 import { RangeListView } from "@/screens/ranges/RangeListView";
 import { goBack } from "@/utilities/goBack";
 
@@ -10,12 +10,12 @@ const leave = () => goBack("/profile");
 export default function RangesRoute() {
   const { t } = useTranslation("ranges");
   return (
-    <PlanGate feature="ranges" title={t("title")} onBack={leave}>
+    <KeptPlanGate kind="range" feature="ranges" title={t("title")} onBack={leave}>
       <RangeListView
         onBack={leave}
         onAdd={() => router.navigate("/range-editor")}
         onOpen={(id) => router.navigate({ pathname: "/range-editor", params: { id } })}
       />
-    </PlanGate>
+    </KeptPlanGate>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import { useTranslation } from "react-i18next";
 
-import { PlanGate } from "@/components/plans";
+import { KeptPlanGate } from "@/components/plans";
 import { ScenarioView } from "@/screens/study/ScenarioView";
 import { goBack } from "@/utilities/goBack";
 import { drillLink } from "@/utilities/study/drillLink";
@@ -11,12 +11,12 @@ const leave = () => goBack("/");
 export default function ScenarioRoute() {
   const { t } = useTranslation("study");
   return (
-    <PlanGate feature="scenarios" title={t("builder.title")} onBack={leave}>
+    <KeptPlanGate kind="scenario" feature="scenarios" title={t("builder.title")} onBack={leave}>
       <ScenarioView
         onBack={leave}
         onStart={(id) => router.navigate(drillLink([id]))}
         onOpenRanges={() => router.navigate("/ranges")}
       />
-    </PlanGate>
+    </KeptPlanGate>
   );
 }

@@ -6,16 +6,18 @@ import { Screen } from "@/layout";
 
 import { UpgradePanel } from "./UpgradePanel";
 
-interface PlanGateProps {
+export interface PlanGateProps {
   feature: Feature;
   title: string;
   onBack: () => void;
   children: ReactNode;
+  /** Lets any plan through. */
+  isOpen?: boolean;
 }
 
 /** Shows a screen to a plan that includes it, and the upgrade panel under its title to any other. */
-export function PlanGate({ feature, children, ...header }: PlanGateProps) {
-  if (useAccount().allows(feature)) return children;
+export function PlanGate({ feature, isOpen, children, ...header }: PlanGateProps) {
+  if (useAccount().allows(feature) || isOpen) return children;
   return (
     <Screen {...header}>
       <UpgradePanel feature={feature} />

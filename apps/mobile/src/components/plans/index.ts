@@ -4,3 +4,4 @@ export { ReadOnlyNotice } from "./ReadOnlyNotice";
 export { SeePlansButton } from "./SeePlansButton";
 export { UpgradePanel } from "./UpgradePanel";
 export { UpgradeSheet, type UpgradeReason } from "./UpgradeSheet";
+export { KeptPlanGate } from "./KeptPlanGate";

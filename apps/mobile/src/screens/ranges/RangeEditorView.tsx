@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Chip, ConfirmSheet, EmptyState, IconButton, Notice, Row } from "@/components/kit";
+import { LockedControl } from "@/components/plans";
 import { BrushPicker } from "@/components/ranges/BrushPicker";
 import { ClassListSheet } from "@/components/ranges/ClassListSheet";
 import { MixSheet } from "@/components/ranges/MixSheet";
@@ -48,7 +49,11 @@ export function RangeEditorView({ id, onClose }: { id: string | undefined; onClo
       subtitle={isMixed ? words.shares(brush) : t("editor.hint")}
       onBack={onClose}
       actions={actions}
-      footer={<Button label={t("common:save")} busy={editor.isSaving} onPress={editor.save} />}
+      footer={
+        <LockedControl feature="ranges" label={t("common:save")}>
+          <Button label={t("common:save")} busy={editor.isSaving} onPress={editor.save} />
+        </LockedControl>
+      }
     >
       <PaintGrid {...paint} />
       <BrushPicker cells={range.cells} brush={brush} onChange={editor.setBrush} />

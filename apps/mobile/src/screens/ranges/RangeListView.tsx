@@ -2,6 +2,7 @@ import type { RecordOf } from "@trainer/shared/schemas";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Button, Column, EmptyState, LongList, Tappable, useSurfaces } from "@/components/kit";
+import { LockedControl } from "@/components/plans";
 import { RecordMarks, RecordsPending } from "@/components/records";
 import { useRangeWords } from "@/hooks/ranges/useRangeWords";
 import { useRecords } from "@/hooks/records/useRecords";
@@ -43,7 +44,11 @@ export function RangeListView({ onBack, onAdd, onOpen }: RangeListViewProps) {
       fixed={records.length > 0}
       title={t("title")}
       onBack={onBack}
-      footer={<Button icon="plus" label={t("add")} onPress={onAdd} />}
+      footer={
+        <LockedControl feature="ranges" label={t("add")}>
+          <Button icon="plus" label={t("add")} onPress={onAdd} />
+        </LockedControl>
+      }
     >
       {status !== "ready" ? (
         <RecordsPending status={status} retry={retry} />

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, Chip, Notice, Row, Sheet } from "@/components/kit";
+import { LockedControl } from "@/components/plans";
 import { RecordsPending, SaveProblemSheet } from "@/components/records";
 import { ActionLineFields } from "@/components/study/ActionLineFields";
 import { ReferenceFields } from "@/components/study/ReferenceFields";
@@ -38,7 +39,7 @@ function OpenBuilder({ start, onBack, onStart, onOpenRanges }: Exits & { start: 
   const closeSheet = () => setSheet(null);
 
   const footer = (
-    <>
+    <LockedControl feature="scenarios" label={t("builder.start")}>
       {hasPassed && <Notice kind="success" message={t("builder.valid")} />}
       <Row align="stretch">
         <Button
@@ -56,7 +57,7 @@ function OpenBuilder({ start, onBack, onStart, onOpenRanges }: Exits & { start: 
           onPress={() => void builder.save().then((id) => id && onStart(id))}
         />
       </Row>
-    </>
+    </LockedControl>
   );
 
   return (
