@@ -1,4 +1,5 @@
-export { comboPicker, equityAgainstRanges } from "./equityAgainstRanges";
+export { comboPicker, comboRangeOf, type ComboRange } from "./comboRange";
+export { equityAgainstCombos, equityAgainstRanges } from "./equityAgainstRanges";
 export { exactEquity } from "./exactEquity";
 export { knownCardsEquity } from "./knownCardsEquity";
 export { startDeal, takeFreeCard, type Deal } from "./sampledEquity";

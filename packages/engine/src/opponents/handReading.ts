@@ -12,7 +12,7 @@ import {
   type CardText,
   type RandomSource
 } from "../cards";
-import { equityAgainstCombos } from "./comboRange";
+import { equityAgainstCombos } from "../equity";
 import type { Sliced } from "../slices";
 import { followLine, rivalsOf } from "./line";
 import { boardOn, rangeOfSeat } from "./plausibleRange";

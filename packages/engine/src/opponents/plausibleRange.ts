@@ -1,6 +1,6 @@
 import { BOARD_SIZES, type Street } from "../betting";
 import type { Card } from "../cards";
-import { comboRangeOf, type ComboRange } from "./comboRange";
+import { comboRangeOf, type ComboRange } from "../equity";
 import { readBoard, STRONG_DRAW_OUTS, type BoardRead } from "./boardRead";
 import type { Line, Step } from "./line";
 import { preflopRangeOf } from "./preflopPolicy";

@@ -1,5 +1,5 @@
 import { classOf, type Card, type ClassWeights, type RandomSource } from "../../cards";
-import { comboPicker, startDeal, takeFreeCard, type Deal } from "../../equity";
+import { comboPicker, comboRangeOf, startDeal, takeFreeCard, type Deal } from "../../equity";
 import type { Sliced } from "../../slices";
 
 /** Ranges that clash this often in one deal cannot all be right. */
@@ -34,7 +34,7 @@ export function* prepareDeals(
   const known: { seat: number; pick: ReturnType<typeof comboPicker> }[] = [];
   for (const seat of rivals.sort((first, second) => Number(folded[first]) - Number(folded[second]))) {
     const range = ranges[seat];
-    if (range !== null) known.push({ seat, pick: comboPicker(range, taken, random) });
+    if (range !== null) known.push({ seat, pick: comboPicker(comboRangeOf(range, heroCards), random) });
     yield;
   }
 
