@@ -11,6 +11,7 @@ export { potsOf, settle, type Award } from "./pots";
 export { refitHand } from "./refitHand";
 export { replayHand, type HandReplay } from "./replayHand";
 export type { HandNeed } from "./replaySteps";
+export { seatChipsOf } from "./seatChips";
 export * from "./seats";
 export { groupsOf } from "./showdown";
 export { sizePresets, type SizePreset } from "./sizePresets";

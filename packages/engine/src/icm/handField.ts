@@ -1,4 +1,4 @@
-import { bettingAfter, bigBlindSeat, type HandLog, type TournamentContext } from "../betting";
+import { seatChipsOf, type HandLog, type TournamentContext } from "../betting";
 
 /** The tournament around a hand, at the start of that hand. */
 export interface HandField {
@@ -8,22 +8,6 @@ export interface HandField {
   payouts: number[];
   /** Whether any stack was estimated. */
   approximate: boolean;
-}
-
-/** What is known of a seat's stack: all of it, or only that it covered what the seat put in. */
-interface SeatChips {
-  chips: number;
-  isKnown: boolean;
-}
-
-function seatChipsOf(log: HandLog): SeatChips[] {
-  const hasUnknown = log.stacks.some(({ chips }) => chips === null);
-  if (!hasUnknown) return log.stacks.map(({ chips }) => ({ chips: chips ?? 0, isKnown: true }));
-  const { stacks, contributions, deadMoney, seatCount } = bettingAfter(log, log.actions.length);
-  return stacks.map((behind, seat) => {
-    const putIn = contributions[seat] + (seat === bigBlindSeat(log.button, seatCount) ? deadMoney : 0);
-    return behind === Infinity ? { chips: putIn, isKnown: false } : { chips: putIn + behind, isKnown: true };
-  });
 }
 
 /** The chips that nobody is known to hold, shared equally among `unknownCount` players; 0 if there are none. */

@@ -1,7 +1,7 @@
 import {
   bettingAfter,
-  bigBlindSeat,
   preflopIndexOf,
+  seatChipsOf,
   setupOf,
   type HandLog,
   type TableSetup
@@ -31,12 +31,7 @@ function knownStacks(log: HandLog): number[] {
   if (stacks.every(Number.isFinite)) return stacks;
   const end = bettingAfter(log, log.actions.length);
   const covering = Math.max(UNKNOWN_STACK_BB * log.bigBlind, 2 * end.pot, ...stacks.filter(Number.isFinite));
-  return stacks.map((chips, seat) => {
-    if (Number.isFinite(chips)) return chips;
-    if (!Number.isFinite(end.stacks[seat])) return covering;
-    const ante = seat === bigBlindSeat(log.button, stacks.length) ? end.deadMoney : 0;
-    return end.stacks[seat] + end.contributions[seat] + ante;
-  });
+  return seatChipsOf(log).map(({ chips, isKnown }) => (isKnown ? chips : covering));
 }
 
 export function readTable(log: HandLog): TableRead {
