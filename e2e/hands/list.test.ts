@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import type { PaidPlan } from "@trainer/shared/schemas";
+import type { Page } from "playwright-core";
 
 import { BUBBLE_CALL, CASH_STEAL, THREE_STREETS } from "../../apps/mobile/tests/support/savedHands";
 import { sampleRecord } from "../../packages/shared/tests/support/records";
@@ -61,6 +62,22 @@ test("a Free user filters by source and date, and sees what unlocks the rest", a
   await button(page, "Show 2 hands").waitFor();
 });
 
+/** Scrolls and, before the scroll has come to rest, taps the row in the middle. Gives its tag and its place. */
+const flickAndTap = (page: Page, distance: number) =>
+  page.evaluate(async (distance) => {
+    const middle = [innerWidth / 2, innerHeight / 2] as const;
+    let list = document.elementFromPoint(...middle)!;
+    while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement!;
+    let row;
+    for (list.scrollTop += distance; !row; list.scrollTop += row ? 0 : 5) {
+      await new Promise(requestAnimationFrame);
+      row = document.elementFromPoint(...middle)!.closest("button");
+    }
+    const tapped = { tag: /day \d+/.exec(row.textContent)![0], top: row.getBoundingClientRect().top };
+    row.click();
+    return tapped;
+  }, distance);
+
 test("a long list draws few rows, also under a replay, and keeps its place until the search changes", async () => {
   const user = await createUser(app, { plan: "Pro" });
   await user.seed(
@@ -69,16 +86,17 @@ test("a long list draws few rows, also under a replay, and keeps its place until
   );
   const page = await openSignedIn(app, user);
   await openTab(page, "Hands");
-  await page.getByText("day 298").hover();
-  const deepRow = page.getByText("day 270");
-  while ((await deepRow.count()) === 0) await page.mouse.wheel(0, 200);
+  await page.getByText("day 299").waitFor();
 
-  await deepRow.click();
-  await button(page, "Next street").click();
-  assert.ok((await page.getByText(/^day /).count()) < 30);
-  await button(page, "Back").click();
-  await deepRow.waitFor();
-  assert.equal(await page.getByText("day 299").count(), 0);
+  for (const distance of [3000, 9000, -5000]) {
+    const { tag, top } = await flickAndTap(page, distance);
+    await button(page, "Next street").click();
+    assert.ok((await page.getByText(/^day /).count()) < 30);
+    await button(page, "Back").click();
+    const row = page.getByRole("button", { name: tag });
+    await row.waitFor();
+    assert.equal((await row.boundingBox())!.y, top);
+  }
   await page.getByLabel("Search hands").fill("day");
   await page.getByText("day 299").waitFor();
 });
