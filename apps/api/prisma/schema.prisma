@@ -16,22 +16,24 @@ enum Plan {
 }
 
 model User {
-  id            String    @id @default(uuid()) @db.Uuid
-  email         String    @unique
-  passwordHash  String
-  locale        String
-  plan          Plan      @default(Free)
-  planExpiresAt DateTime?
-  planRenews    Boolean   @default(false)
+  id             String    @id @default(uuid()) @db.Uuid
+  email          String    @unique
+  passwordHash   String
+  locale         String
+  plan           Plan      @default(Free)
+  planExpiresAt  DateTime?
+  planRenews     Boolean   @default(false)
   /// The highest stamp among the user's records.
-  lastStamp     BigInt    @default(0)
-  createdAt     DateTime
+  lastStamp      BigInt    @default(0)
+  lastCheckpoint String?   @db.Uuid
+  createdAt      DateTime
 
   devices     DeviceToken[]
   signInCodes SignInCode[]
   usage       DailyUsage[]
   deals       Deal[]
   records     SyncedRecord[]
+  checkpoints SyncCheckpoint[]
   reports     CoachReport[]
 }
 
@@ -102,6 +104,15 @@ model SyncedRecord {
   @@id([userId, kind, id])
   @@unique([userId, stamp])
   @@index([userId, kind, deleted, createdAt, id])
+}
+
+/// One for each push that changed a record. It is random, so a restored database never makes a lost one again.
+model SyncCheckpoint {
+  userId String @db.Uuid
+  id     String @db.Uuid
+  user   User   @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@id([userId, id])
 }
 
 /// A report of the coach, and the job that makes it.

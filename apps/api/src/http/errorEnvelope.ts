@@ -14,6 +14,7 @@ export const ERROR_STATUS: Record<ErrorCode, number> = {
   plan_required: 403,
   not_found: 404,
   email_taken: 409,
+  history_lost: 409,
   too_large: 413,
   rate_limited: 429,
   too_many_attempts: 429,

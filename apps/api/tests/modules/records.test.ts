@@ -12,6 +12,7 @@ import {
   sampleEdits
 } from "../../../../packages/shared/tests/support/records";
 import { DAY, MINUTE, isoTime } from "../../src/lib/clock";
+import { backUp } from "../support/backup";
 import { outcomes } from "../support/client";
 import { openTestApi } from "../support/testApi";
 
@@ -104,20 +105,34 @@ describe("sync", () => {
     assert.deepEqual(answers[1], { status: "stored", updatedAt: isoTime(api.time.now + 1) });
   });
 
-  test("the cursor rises when the clock goes back, and after a restored backup", async () => {
+  test("the cursor rises when the clock goes back", async () => {
     const user = await api.signUp();
     await user.push(sampleEdits("run", 3));
     const { cursor } = await user.pullAll();
     api.time.now -= MINUTE;
     await user.push([sampleEdit("run")]);
-    const next = await user.pullAll(cursor);
-    assert.equal(next.edits.length, 1);
+    assert.equal((await user.pullAll(cursor)).edits.length, 1);
+  });
 
-    const id = user.signedIn.account.id;
-    await api.database.user.update({ where: { id }, data: { lastStamp: 0, records: { deleteMany: {} } } });
-    api.time.now += 2 * MINUTE;
-    await user.push([sampleEdit("run")]);
-    assert.equal((await user.pullAll(next.cursor)).edits.length, 1);
+  test("a restored server refuses the checkpoints that it lost, also once it has moved on", async () => {
+    const user = await api.signUp();
+    const pushOne = async (checkpoint: string | null) =>
+      (await user.succeed(ENDPOINTS.push, { edits: [sampleEdit("run")], checkpoint })).checkpoint;
+    const kept = await pushOne(null);
+    const restore = await backUp(api.database);
+    const lost = await pushOne(kept);
+    await restore();
+    const latest = await pushOne(await pushOne(kept));
+
+    for (const endpoint of [ENDPOINTS.push, ENDPOINTS.pull]) {
+      const body = { edits: [sampleEdit("run")], cursor: 0, checkpoint: lost };
+      assert.deepEqual(await user.call(endpoint, body), {
+        status: 409,
+        body: { error: { code: "history_lost" } }
+      });
+    }
+    const { edits, checkpoint } = await user.succeed(ENDPOINTS.pull, { cursor: 0, checkpoint: kept });
+    assert.deepEqual([edits.length, checkpoint], [3, latest]);
   });
 
   test("the engine judges a hand and derives its pots and result", async () => {

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import type { SendRequest } from "../api/sendRequest";
 import { RecordStore } from "../storage/recordStore";
 import type { StoredValues } from "../storage/storedValues";
@@ -7,6 +5,7 @@ import type { UserStore } from "../storage/userStore";
 import { type Signal, createSignal } from "../utilities/signal";
 import { AccountState, type KnownAccount, knownAccountIn } from "./account/accountState";
 import { type RecordWriter, recordWriter } from "./recordWriter";
+import { SyncPosition } from "./sync/syncPosition";
 import { syncRound } from "./sync/syncRound";
 import { SyncScheduler } from "./sync/syncScheduler";
 
@@ -38,11 +37,14 @@ export function openWorkspace(parts: WorkspaceParts): Workspace {
   const { known, isNewHere, store, values, request, deviceNow, newId } = parts;
   const account = new AccountState(known, knownAccountIn(values), deviceNow);
   const isFilling = createSignal(isNewHere);
-  const cursor = values("pullCursor", z.int());
+  const position = new SyncPosition(values);
   // Pulling from the beginning replaces a damaged copy with the server's.
-  const records = new RecordStore(store, () => void cursor.set(null).then(() => sync.soon()));
+  const records = new RecordStore(store, () => {
+    const syncSoon = (): void => sync.soon();
+    position.move({ cursor: 0 }).then(syncSoon, syncSoon);
+  });
   const sync: SyncScheduler = new SyncScheduler(() =>
-    syncRound({ request, records, account, cursor }).finally(() => {
+    syncRound({ request, records, account, position }).finally(() => {
       isFilling.set(false);
       // A plan runs out and the day turns even while the server is out of reach.
       account.current();

@@ -1,4 +1,11 @@
-import { type PushAnswer, type RecordEdit, type RecordKind, recordEditSchema } from "@trainer/shared/schemas";
+import { isNewerEdit } from "@trainer/shared/rules";
+import {
+  LIMITS,
+  type PushAnswer,
+  type RecordEdit,
+  type RecordKind,
+  recordEditSchema
+} from "@trainer/shared/schemas";
 
 import { takingTurns } from "../utilities/takingTurns";
 import { editOutlineOf } from "./editOutline";
@@ -70,6 +77,21 @@ export class RecordStore {
       this.show(copies);
       await this.queue.put(refused);
     });
+  }
+
+  /** Queues every copy again, tombstones too, for a server that may have lost them. A later edit keeps its place. */
+  async queueCopies(): Promise<void> {
+    const { values: copies } = await readEntries(this.store, SYNCED, recordEditSchema);
+    for (let start = 0; start < copies.length; start += LIMITS.editsPerPush) {
+      await this.change(async () => {
+        const latest = copies.slice(start, start + LIMITS.editsPerPush).filter((copy) => {
+          const queued = this.queue.find(pathOfEdit(copy));
+          return !queued || isNewerEdit(copy.record, queued.edit.record);
+        });
+        await this.queue.put(latest.map((edit) => ({ edit, refusal: null })));
+        this.show(latest);
+      });
+    }
   }
 
   private change(task: () => Promise<void>): Promise<void> {

@@ -19,7 +19,8 @@ export const ERROR_CODES = [
   "too_many_attempts",
   "sign_in_expired",
   "billing_unavailable",
-  "plan_required"
+  "plan_required",
+  "history_lost"
 ] as const;
 export type ErrorCode = (typeof ERROR_CODES)[number];
 

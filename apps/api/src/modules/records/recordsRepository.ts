@@ -1,5 +1,7 @@
+import { randomUUID } from "node:crypto";
+
 import type { KeptRecord } from "@trainer/shared/rules";
-import type { RecordEdit, RecordKind } from "@trainer/shared/schemas";
+import type { Checkpoint, RecordEdit, RecordKind } from "@trainer/shared/schemas";
 
 import { Prisma } from "../../generated/client";
 import type { Database, Transaction } from "../../lib/database";
@@ -15,13 +17,16 @@ export interface LockedRecords {
   user: StoredUser;
   find(edits: RecordEdit[]): Promise<StoredEdit[]>;
   oldest(kind: RecordKind, count: number): Promise<KeptRecord[]>;
-  /** Stamps the versions one apart, from `firstStamp` up. */
-  write(versions: StoredEdit[], firstStamp: number): Promise<void>;
+  /** Resolves to the checkpoint that holds them. */
+  write(versions: StoredEdit[]): Promise<Checkpoint>;
 }
 
 export interface RecordsRepository {
   /** Null for an unknown user. */
   withLock<Result>(userId: string, work: (records: LockedRecords) => Promise<Result>): Promise<Result | null>;
+  hasCheckpoint(userId: string, checkpoint: string): Promise<boolean>;
+  /** Undefined for an unknown user. */
+  lastCheckpoint(userId: string): Promise<Checkpoint | undefined>;
   changedSince(
     userId: string,
     cursor: number,
@@ -66,7 +71,10 @@ function lockedRecords(transaction: Transaction, user: StoredUser): LockedRecord
       });
       return rows.map(({ id, createdAt }) => ({ id, createdAt: createdAt.toISOString() }));
     },
-    async write(versions, firstStamp) {
+    async write(versions) {
+      if (versions.length === 0) return user.lastCheckpoint;
+      const checkpoint = randomUUID();
+      const firstStamp = Number(user.lastStamp) + 1;
       const rows = versions.map(({ edit: { kind, record }, clampedEdits }, index) => {
         const { id, deleted, createdAt } = record;
         return {
@@ -87,8 +95,11 @@ function lockedRecords(transaction: Transaction, user: StoredUser): LockedRecord
           ON CONFLICT ("userId", "kind", "id") DO UPDATE SET
             "json" = EXCLUDED."json", "deleted" = EXCLUDED."deleted", "createdAt" = EXCLUDED."createdAt",
             "stamp" = EXCLUDED."stamp", "clampedEdits" = EXCLUDED."clampedEdits"
-          RETURNING "stamp")
-        UPDATE "User" SET "lastStamp" = (SELECT max("stamp") FROM written) WHERE "id" = ${user.id}::uuid`;
+          RETURNING "stamp"),
+        reached AS (INSERT INTO "SyncCheckpoint" VALUES (${user.id}::uuid, ${checkpoint}::uuid))
+        UPDATE "User" SET "lastStamp" = (SELECT max("stamp") FROM written), "lastCheckpoint" = ${checkpoint}::uuid
+        WHERE "id" = ${user.id}::uuid`;
+      return checkpoint;
     }
   };
 }
@@ -101,6 +112,9 @@ export function recordsRepository(database: Database): RecordsRepository {
           SELECT * FROM "User" WHERE "id" = ${userId}::uuid FOR NO KEY UPDATE`;
         return user ? work(lockedRecords(transaction, user)) : null;
       }),
+    hasCheckpoint: async (userId, id) => (await database.syncCheckpoint.count({ where: { userId, id } })) > 0,
+    lastCheckpoint: async (id) =>
+      (await database.user.findUnique({ select: { lastCheckpoint: true }, where: { id } }))?.lastCheckpoint,
     changedSince: (userId, cursor, count) => database.$queryRaw`
       SELECT "kind", "json", "stamp" FROM "SyncedRecord"
       WHERE "userId" = ${userId}::uuid AND "stamp" > ${cursor}::bigint ORDER BY "stamp" ${firstRows(count)}`,

@@ -13,13 +13,13 @@ export function recordsRoutes(api: FastifyInstance, { database, accounts, clock 
     api,
     ENDPOINTS.push,
     { summary: "Store edits, each a RecordEdit, and answer for each", bodyLimit: LIMITS.pushBytes },
-    ({ userId, body }) => pushEdits(dependencies, userId, body.edits)
+    ({ userId, body }) => pushEdits(dependencies, userId, body)
   );
 
   serveEndpoint(
     api,
     ENDPOINTS.pull,
     { summary: "A page of what has changed since the cursor" },
-    ({ userId, body }) => pullEdits(dependencies, userId, body.cursor)
+    ({ userId, body }) => pullEdits(dependencies, userId, body)
   );
 }

@@ -1,14 +1,18 @@
 import { type KeptRecord, keptLimit } from "@trainer/shared/rules";
 import {
+  type Checkpoint,
   LIMITS,
   type Plan,
+  type PullRequest,
   type PushAnswer,
   type PushReply,
+  type PushRequest,
   type RecordEdit,
   type RecordKind
 } from "@trainer/shared/schemas";
 
 import { type Clock, isoTime } from "../../lib/clock";
+import { RequestFailure } from "../../lib/failures";
 import type { Accounts } from "../accounts/accountsUseCases";
 import { checkEdit } from "./checkEdit";
 import { mergeEdits } from "./mergeEdits";
@@ -34,41 +38,60 @@ async function keptRecords(
   return kept;
 }
 
-export async function pushEdits(
-  { repository, accounts, clock }: RecordsDependencies,
+/** A device that has seen a checkpoint which the database lacks may hold edits that the database has lost. */
+async function requireCheckpoint(
+  { repository, accounts }: RecordsDependencies,
   userId: string,
-  sent: unknown[]
+  checkpoint: Checkpoint
+): Promise<void> {
+  if (checkpoint === null || (await repository.hasCheckpoint(userId, checkpoint))) return;
+  await accounts.require(userId);
+  throw new RequestFailure("history_lost");
+}
+
+export async function pushEdits(
+  dependencies: RecordsDependencies,
+  userId: string,
+  request: PushRequest
 ): Promise<PushReply> {
-  const checked = sent.map(checkEdit);
+  const { repository, accounts, clock } = dependencies;
+  await requireCheckpoint(dependencies, userId, request.checkpoint);
+  const checked = request.edits.map(checkEdit);
   const edits = checked.filter((edit) => "record" in edit);
 
   const merged = await repository.withLock(userId, async (records) => {
     const { plan } = accounts.of(records.user);
     const stored = await records.find(edits);
     const kept = await keptRecords(records, plan, edits);
-    const now = clock();
-    const { answers, writes } = mergeEdits(edits, { plan, now, stored, kept });
-    // Stamps follow the clock, so that after a restored backup they still pass every device's cursor.
-    if (writes.length > 0)
-      await records.write(writes, Math.max(Number(records.user.lastStamp) + 1, now * 1000));
-    return answers;
+    const { answers, writes } = mergeEdits(edits, { plan, now: clock(), stored, kept });
+    return { answers, checkpoint: await records.write(writes) };
   });
   if (!merged) throw await accounts.missing(userId);
 
-  const answers = checked.map((edit) => ("record" in edit ? (merged.get(edit) as PushAnswer) : edit));
-  return { answers, serverTime: isoTime(clock()) };
+  const answers = checked.map((edit) => ("record" in edit ? (merged.answers.get(edit) as PushAnswer) : edit));
+  return { answers, checkpoint: merged.checkpoint, serverTime: isoTime(clock()) };
 }
 
-/** A `PullReply` as JSON text, joined from the stored text so that nothing is parsed only to be written again. */
+/** The reply as JSON text, joined from the stored text so that nothing is parsed only to be written again. */
 export async function pullEdits(
-  { repository, accounts, clock }: RecordsDependencies,
+  dependencies: RecordsDependencies,
   userId: string,
-  cursor: number
+  request: PullRequest
 ): Promise<string> {
-  await accounts.require(userId);
-  const rows = await repository.changedSince(userId, cursor, LIMITS.recordsPerPull + 1);
+  const { repository, accounts, clock } = dependencies;
+  await requireCheckpoint(dependencies, userId, request.checkpoint);
+  const rows = await repository.changedSince(userId, request.cursor, LIMITS.recordsPerPull + 1);
+  // Read after the rows, so that it holds them all.
+  const checkpoint = await repository.lastCheckpoint(userId);
+  if (checkpoint === undefined) throw await accounts.missing(userId);
+
   const page = rows.slice(0, LIMITS.recordsPerPull);
   const edits = page.map(({ kind, json }) => `{"kind":"${kind}","record":${json}}`);
-  const next = page.at(-1)?.stamp ?? cursor;
-  return `{"edits":[${edits.join(",")}],"cursor":${next},"more":${rows.length > page.length},"serverTime":"${isoTime(clock())}"}`;
+  const otherFields = JSON.stringify({
+    cursor: Number(page.at(-1)?.stamp ?? request.cursor),
+    more: rows.length > page.length,
+    checkpoint,
+    serverTime: isoTime(clock())
+  });
+  return `{"edits":[${edits.join(",")}],${otherFields.slice(1)}`;
 }

@@ -4,6 +4,7 @@ import { before, test } from "node:test";
 
 import fc from "fast-check";
 
+import { backUp } from "../../../../api/tests/support/backup";
 import { openTestApi } from "../../../../api/tests/support/testApi";
 import { loseReply, testAccount, trySession } from "../../support/testAccount";
 import type { TestPhone } from "../../support/testPhone";
@@ -28,6 +29,10 @@ const STEPS = [
 ];
 const skew = fc.integer({ min: -48 * HOUR_MS, max: 48 * HOUR_MS });
 const CLOCK_CHANGE = { weight: 3, arbitrary: fc.record({ type: fc.constant("setClock"), phone, skew }) };
+const RESTORES = [
+  { weight: 1, arbitrary: fc.record({ type: fc.constant("backUp"), phone }) },
+  { weight: 3, arbitrary: fc.record({ type: fc.constant("restore"), phone, backup: fc.nat() }) }
+];
 const storyOf = (steps) => fc.array(fc.oneof(...steps), { minLength: 25, maxLength: 45 });
 
 const namesById = (records) => Object.fromEntries(records.map(({ id, name }) => [id, name]));
@@ -38,6 +43,7 @@ async function play(skews: number[], story) {
   const phones = await Promise.all(skews.map((skewMs) => account.openPhone(skewMs)));
   const ids = Array.from({ length: 4 }, () => randomUUID());
   const latest: Record<string, string> = {};
+  const backups = [await backUp(api.database)];
   let edits = 0;
 
   // A refresh whose reply was lost for too long signs the phone out, and its edits must outlive that.
@@ -66,6 +72,8 @@ async function play(skews: number[], story) {
     if (step.type === "save") await save(each, id);
     if (step.type === "sync") await each.sync();
     if (step.type === "restart") await each.restart();
+    if (step.type === "backUp") backups.push(await backUp(api.database));
+    if (step.type === "restore") await backups[step.backup % backups.length]();
     if (step.type === "setClock") each.faults.skewMs = step.skew;
     if (step.type === "loseReply")
       await syncWith(each, async () => void (replies++ === step.after && (await loseReply())));
@@ -110,6 +118,14 @@ test("three phones with skewed clocks, lost replies and restarts end on each rec
     [onServer, ...held].forEach((records) => assert.deepEqual(records, latest));
   });
   await fc.assert(property, { seed: 6, numRuns, endOnFailure: true });
+});
+
+test("they refill a server that keeps going back to its backups", async () => {
+  const property = fc.asyncProperty(skews, storyOf([...STEPS, ...RESTORES]), async (phoneSkews, story) => {
+    const { latest, held, onServer } = await play(phoneSkews, story);
+    [onServer, ...held].forEach((records) => assert.deepEqual(records, latest));
+  });
+  await fc.assert(property, { seed: 8, numRuns, endOnFailure: true });
 });
 
 test("they still agree with the server when their clocks are changed between syncs", async () => {

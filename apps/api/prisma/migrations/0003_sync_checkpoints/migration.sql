@@ -1,0 +1,7 @@
+ALTER TABLE "User" ADD COLUMN "lastCheckpoint" UUID;
+
+CREATE TABLE "SyncCheckpoint" (
+  "userId" UUID NOT NULL REFERENCES "User" ON DELETE CASCADE ON UPDATE CASCADE,
+  "id" UUID NOT NULL,
+  PRIMARY KEY ("userId", "id")
+);
