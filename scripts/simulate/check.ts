@@ -1,8 +1,8 @@
 // Plays seeded runs and fails unless their length, depth and fairness are what docs/tournaments.md promises.
 import { STAGES } from "@trainer/engine/betting";
-import { PRESETS } from "@trainer/engine/tournament";
+import { PRESETS, type PresetId } from "@trainer/engine/tournament";
 
-import { HEROES, type HeroName } from "./heroes";
+import { HERO_NAMES, type HeroName } from "./heroes";
 import { simulate } from "./simulate";
 
 const SEED = 1;
@@ -27,15 +27,28 @@ for (const { id: presetId, tableMax } of PRESETS) {
   expectBetween(`${presetId} chip errors`, report.chipErrors, 0, 0);
 }
 
-const nineMax = { presetId: "9-max", toTheEnd: false, seed: SEED } as const;
-
-for (const hero of Object.keys(HEROES) as HeroName[]) {
-  if (hero === "bot") continue;
-  const { roi, roiMargin95 } = await simulate({ ...nineMax, hero, runs: BLIND_HERO_RUNS });
-  expectBetween(`9-max ${hero} hero, top of the ROI interval`, roi + (roiMargin95 ?? 0), -1, 0);
+async function expectLosing(presetId: PresetId, hero: HeroName): Promise<void> {
+  const { roi, roiMargin95 } = await simulate({
+    presetId,
+    hero,
+    toTheEnd: false,
+    runs: BLIND_HERO_RUNS,
+    seed: SEED
+  });
+  expectBetween(`${presetId} ${hero} hero, top of the ROI interval`, roi + (roiMargin95 ?? 0), -1, 0);
 }
 
-const bot = await simulate({ ...nineMax, hero: "bot", runs: FAIRNESS_RUNS });
+for (const hero of HERO_NAMES) if (hero !== "bot") await expectLosing("9-max", hero);
+// The fewer the seats, the less often a shove runs into a strong hand.
+await expectLosing("2-max", "shove");
+
+const bot = await simulate({
+  presetId: "9-max",
+  hero: "bot",
+  toTheEnd: false,
+  runs: FAIRNESS_RUNS,
+  seed: SEED
+});
 expectBetween("9-max bot hero ROI", bot.roi, -0.15, 0.15);
 expectBetween("9-max VPIP", bot.vpip, 0.15, 0.3);
 expectBetween("9-max PFR", bot.pfr, 0.1, 0.24);

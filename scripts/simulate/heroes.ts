@@ -34,3 +34,4 @@ export const HEROES = {
 } satisfies Record<string, Hero>;
 
 export type HeroName = keyof typeof HEROES;
+export const HERO_NAMES = Object.keys(HEROES) as HeroName[];

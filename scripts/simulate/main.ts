@@ -3,7 +3,7 @@ import { parseArgs } from "node:util";
 
 import { PRESET_IDS } from "@trainer/engine/tournament";
 
-import { HEROES, type HeroName } from "./heroes";
+import { HERO_NAMES } from "./heroes";
 import { simulate, type Simulation } from "./simulate";
 import type { Report } from "./tally";
 
@@ -34,7 +34,7 @@ function readCommand(): { simulation: Simulation; json: boolean } {
     presetId: oneOf("preset", values.preset, PRESET_IDS),
     runs: wholeNumber("runs", values.runs, 1),
     seed: wholeNumber("seed", values.seed, 0),
-    hero: oneOf("hero", values.hero, Object.keys(HEROES) as HeroName[]),
+    hero: oneOf("hero", values.hero, HERO_NAMES),
     toTheEnd: values["to-the-end"]
   };
   return { simulation, json: values.json };

@@ -2,6 +2,14 @@ export { STRONG_DRAW_OUTS } from "./boardRead";
 export { chooseMove, type SeatView } from "./chooseMove";
 export { readHand, withLikelySuits, type HandReading } from "./handReading";
 export { isSolverSpot, preflopPolicyAt } from "./preflopPolicy";
-export { addStats, NO_STATS, ratesOf, statsOfHand, type SeatRates, type SeatStats } from "./seatStats";
+export {
+  addStats,
+  isWild,
+  NO_STATS,
+  ratesOf,
+  statsOfHand,
+  type SeatRates,
+  type SeatStats
+} from "./seatStats";
 export { PLAY_STYLES, type PlayStyle } from "./styles";
 export { readTable, type TableRead } from "./tableRead";

@@ -6,7 +6,7 @@ import { sizeUp, type PreflopSpot } from "./preflopSpot";
 import { isSolved, raisedPolicy, solvedCallPolicy } from "./raisedPot";
 import { ALL_HANDS, bestOpeners, NO_HANDS, policyFrom, rangeFrom, scaleOdds, strongestHands } from "./ranges";
 import { TRAITS, type PlayStyle } from "./styles";
-import { readTable, remembered } from "./tableRead";
+import { readTable, remembered, type TableRead } from "./tableRead";
 import { PUSH_FOLD_BB, unraisedPolicy } from "./unraisedPot";
 
 /** Solid play is taken never to make a move that it makes with less than this share of hands. */
@@ -45,6 +45,7 @@ function handsTaking({ type, allIn }: Step, { fold, call, raise, shove }: Preflo
 
 /** The hands that a seat's preflop actions stand for. Nobody is told another's style, so all are read as solid. */
 export function preflopRangeOf({ table, actions, steps }: Line, seat: number): ClassWeights {
+  if (table.wildSeats.includes(seat)) return ALL_HANDS;
   let range = ALL_HANDS;
   steps.forEach((step, index) => {
     if (step.seat !== seat || step.street !== "preflop" || step.type === "fold") return;
@@ -60,8 +61,11 @@ export function preflopRangeOf({ table, actions, steps }: Line, seat: number): C
 }
 
 /** The policies that the opponents sample, for any point of a hand. Seats before the one asked about fold. */
-export function preflopPolicyAt(log: HandLog, styleOf: (seat: number) => PlayStyle): PolicyAt {
-  const table = readTable(log);
+export function preflopPolicyAt(
+  log: HandLog,
+  styleOf: (seat: number) => PlayStyle,
+  table: TableRead = readTable(log)
+): PolicyAt {
   return (actionCount, seat, instead = []) => {
     let line = followLine(table, [...log.actions.slice(0, actionCount), ...instead]);
     while (line.state.toAct !== seat && line.state.toAct !== NOBODY) {

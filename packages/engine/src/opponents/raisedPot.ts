@@ -21,10 +21,11 @@ const VALUE_EQUITY = 0.555;
 const BLUFFS_PER_VALUE_HAND = 0.5;
 const BLUFFING_COMBOS = BLUFFING_CLASSES.reduce((sum, index) => sum + comboCount(index), 0);
 
-/** The solver covers a first turn behind a short first-in shove that others have at most called. */
+/** The solver covers a first turn behind a sane, short first-in shove that others have at most called. */
 export function isSolved({ table, state, seat, legal, steps }: PreflopSpot): boolean {
   const shove = steps.find((step) => step.type !== "fold");
   if (!shove?.allIn || shove.type !== "raise" || state.raiseCount > 1 || table.setup.straddle) return false;
+  if (table.wildSeats.includes(shove.seat)) return false;
   return legal.callTo <= SOLVED_BB * state.bigBlind && steps.every((step) => step.seat !== seat);
 }
 

@@ -1,11 +1,28 @@
-import { applyMove, setupOf, startBetting, toMove, type HandLog } from "../betting";
+import {
+  applyMove,
+  setupOf,
+  startBetting,
+  toMove,
+  type BettingState,
+  type HandLog,
+  type Move
+} from "../betting";
+import { effectiveWager, rivalsOf } from "./line";
 
-/** What anyone at the table could have counted about a player. The first four count hands. */
+/** The styles hardly ever raise to this many times the pot before the flop. */
+const OVERBET_POTS = 8;
+/** Good cards explain this many overbets, and this share of hands on top. */
+const LUCKY_OVERBETS = 2;
+const STRONG_HAND_SHARE = 0.2;
+
+/** What anyone at the table could have counted about a player. The first five count hands. */
 export interface SeatStats {
   hands: number;
   /** Put chips in before the flop by choice. */
   entered: number;
   raisedPreflop: number;
+  /** Raised before the flop out of all proportion to the pot, as a deep open shove does. */
+  overbetPreflop: number;
   showdowns: number;
   /** Bets and raises after the flop. */
   postflopBets: number;
@@ -24,10 +41,14 @@ export const NO_STATS: SeatStats = {
   hands: 0,
   entered: 0,
   raisedPreflop: 0,
+  overbetPreflop: 0,
   showdowns: 0,
   postflopBets: 0,
   postflopCalls: 0
 };
+
+const isOverbet = (state: BettingState, { to }: Move): boolean =>
+  Math.min(to, effectiveWager(state, rivalsOf(state, state.toAct))) > OVERBET_POTS * state.pot;
 
 /** Each seat's counts for one finished hand. */
 export function statsOfHand(log: HandLog): SeatStats[] {
@@ -40,6 +61,7 @@ export function statsOfHand(log: HandLog): SeatStats[] {
     if (action.street === "preflop") {
       if (isAggressive || move.type === "call") own.entered = 1;
       if (isAggressive) own.raisedPreflop = 1;
+      if (isAggressive && isOverbet(state, move)) own.overbetPreflop = 1;
     } else if (isAggressive) own.postflopBets++;
     else if (move.type === "call") own.postflopCalls++;
     applyMove(state, move);
@@ -53,6 +75,7 @@ export function addStats(first: SeatStats, second: SeatStats): SeatStats {
     hands: first.hands + second.hands,
     entered: first.entered + second.entered,
     raisedPreflop: first.raisedPreflop + second.raisedPreflop,
+    overbetPreflop: first.overbetPreflop + second.overbetPreflop,
     showdowns: first.showdowns + second.showdowns,
     postflopBets: first.postflopBets + second.postflopBets,
     postflopCalls: first.postflopCalls + second.postflopCalls
@@ -67,3 +90,7 @@ export function ratesOf(stats: SeatStats): SeatRates {
     aggression: share(stats.postflopBets, stats.postflopBets + stats.postflopCalls)
   };
 }
+
+/** Whether a player overbets too often to be looking at the cards. */
+export const isWild = ({ hands, overbetPreflop }: SeatStats): boolean =>
+  overbetPreflop >= LUCKY_OVERBETS + STRONG_HAND_SHARE * hands;

@@ -20,6 +20,8 @@ export interface TableRead {
   /** Each seat's place in preflop order, which is how the solver counts. */
   order: number[];
   pushFold: PushFoldStrategy;
+  /** Seats whose preflop actions are taken to say nothing about their cards. */
+  wildSeats: number[];
   /** Work that is done once a hand, keyed by the actions or board that it follows from. */
   policies: Map<string, PreflopPolicy>;
   ranges: Map<string, ClassWeights>;
@@ -34,7 +36,7 @@ function knownStacks(log: HandLog): number[] {
   return seatChipsOf(log).map(({ chips, isKnown }) => (isKnown ? chips : covering));
 }
 
-export function readTable(log: HandLog): TableRead {
+export function readTable(log: HandLog, wildSeats: number[] = []): TableRead {
   const { button, smallBlind, bigBlind, ante, anteType } = log;
   const stacks = knownStacks(log);
   const order = stacks.map((_, seat) => preflopIndexOf(seat, button, stacks.length));
@@ -43,6 +45,7 @@ export function readTable(log: HandLog): TableRead {
     setup: { ...setupOf(log), stacks },
     order,
     pushFold: preparePushFold({ stacks: inOrder, smallBlind, bigBlind, ante, anteType, field: fieldOf(log) }),
+    wildSeats,
     policies: new Map(),
     ranges: new Map(),
     boards: new Map()

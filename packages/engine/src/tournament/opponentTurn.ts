@@ -1,6 +1,6 @@
 import { NOBODY, type BettingState, type Move } from "../betting";
 import type { RandomSource } from "../cards";
-import { chooseMove, readTable, type TableRead } from "../opponents";
+import { chooseMove, isWild, readTable, type TableRead } from "../opponents";
 import { seatedPlayers } from "./field";
 import { bettingOf, faceUpBoard, handOf, withMove } from "./handInPlay";
 import type { Deal, RunState } from "./runState";
@@ -8,16 +8,20 @@ import type { Deal, RunState } from "./runState";
 /** Saves solving a hand again at each turn. It is only a cache: a resumed hand reads its table afresh. */
 const tableReads = new WeakMap<Deal, TableRead>();
 
-function tableReadOf(deal: Deal): TableRead {
+export function tableReadOf(run: RunState): TableRead {
+  const { deal } = handOf(run);
   let table = tableReads.get(deal);
-  if (!table) tableReads.set(deal, (table = readTable(deal.opening)));
+  if (!table) {
+    const wildSeats = seatedPlayers(run).flatMap(({ stats }, seat) => (stats && isWild(stats) ? [seat] : []));
+    tableReads.set(deal, (table = readTable(deal.opening, wildSeats)));
+  }
   return table;
 }
 
 function moveInStyle(run: RunState, betting: BettingState, random: RandomSource): Move {
   const { deal, actions } = handOf(run);
   const view = {
-    table: tableReadOf(deal),
+    table: tableReadOf(run),
     actions,
     cards: deal.holeCards[betting.toAct],
     board: faceUpBoard(deal.board, betting)
