@@ -1,4 +1,5 @@
 import type { ErrorEvent, Exception } from "@sentry/react-native";
+import { Platform } from "react-native";
 
 /** Any other "file" is a page's address, which can hold a query. */
 const BUNDLE = /^[\w.:/-]+\.(js|bundle|jsbundle)$/;
@@ -31,17 +32,13 @@ function scrubException({
 
 /** Lists what may be sent, so that a field which a later SDK adds stays on the device. */
 export function scrubCrash(event: ErrorEvent): ErrorEvent | null {
-  const { event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta, contexts } =
-    event;
+  const { event_id, timestamp, platform, level, release, environment, sdk, debug_meta } = event;
   const exceptions = event.exception?.values;
   if (!exceptions) return null;
   return {
     type: undefined,
-    ...{ event_id, timestamp, platform, level, release, dist, environment, sdk, debug_meta },
-    contexts: {
-      os: { name: contexts?.os?.name, version: contexts?.os?.version },
-      device: { model: contexts?.device?.model }
-    },
+    ...{ event_id, timestamp, platform, level, release, environment, sdk, debug_meta },
+    contexts: { os: { name: Platform.OS, version: String(Platform.Version) } },
     exception: { values: exceptions.map(scrubException) }
   };
 }

@@ -1,20 +1,24 @@
-import { captureException, init } from "@sentry/react-native";
+import { type ErrorEvent, captureException, getClient, init } from "@sentry/react-native";
+import Constants from "expo-constants";
 
 import { scrubCrash } from "./scrubCrash";
 
 export function startSentry(dsn: string): (error: Error) => void {
   init({
     dsn,
-    beforeSend: scrubCrash,
+    release: Constants.expoConfig?.version,
+    // The native SDKs send their own reports, with messages and memory contents, past any filter in JavaScript.
+    enableNative: false,
+    enableNativeNagger: false,
     // With it a plain message would pass for a crash.
-    attachStacktrace: false,
-    // These also reach the native SDKs, whose own reports do not pass through `beforeSend`.
-    maxBreadcrumbs: 0,
-    sendDefaultPii: false,
-    sendClientReports: false,
-    enableAutoSessionTracking: false,
-    enableAutoPerformanceTracing: false,
-    enableAppHangTracking: false
+    attachStacktrace: false
+  });
+  // The last stop before the network. `beforeSend` misses the SDK's reports of its own faults, and all but events.
+  getClient()?.on("beforeEnvelope", (envelope) => {
+    envelope[1] = envelope[1].flatMap(([{ type }, payload]): [{ type: "event" }, ErrorEvent][] => {
+      const crash = type === "event" && scrubCrash(payload as ErrorEvent);
+      return crash ? [[{ type }, crash]] : [];
+    });
   });
   return (error) => void captureException(error);
 }
