@@ -6,16 +6,18 @@ import { build } from "esbuild";
 
 import manifest from "../../package.json";
 import { ensureWebBuild } from "../webBuild";
+import { writeNotices } from "./notices";
 
 // As deep as apps/api/src/lib, so that the server finds its migrations by the same relative path.
 const outdir = path.dirname(manifest.bin["poker-tournament-trainer"]);
 
 ensureWebBuild();
 rmSync(outdir, { recursive: true, force: true });
-await build({
+const { metafile } = await build({
   entryPoints: ["scripts/package/command.ts"],
   outdir,
   bundle: true,
+  metafile: true,
   // The server loads only when it is needed, so --help answers at once.
   splitting: true,
   platform: "node",
@@ -28,3 +30,4 @@ await build({
     js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);'
   }
 });
+writeNotices(outdir, Object.keys(metafile.inputs));

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { execFileSync, spawnSync } from "node:child_process";
-import { existsSync, readdirSync, writeFileSync } from "node:fs";
+import { existsSync, readFileSync, readdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { before, test } from "node:test";
 
@@ -10,6 +10,7 @@ import api from "../../apps/api/package.json";
 import { PASSWORD, callApi, newEmail, signUpAt } from "../../apps/api/tests/support/client";
 import { scratchFolder, spawnCommand } from "../../apps/api/tests/support/serverProcess";
 import { dependencies, name, version } from "../../package.json";
+import { NOTICES_FILE } from "./notices";
 
 const project = scratchFolder();
 const installed = path.join(project, "node_modules", name);
@@ -30,9 +31,23 @@ test("holds the whole web build and the font licences, and no source", () => {
   const files = filesIn(installed);
   assert.equal(files.filter((file) => file.endsWith("-OFL.txt")).length, 2);
   assert.deepEqual(
-    files.filter((file) => /\.tsx?$/.test(file)),
+    files.filter((file) => /\.(tsx?|map)$/.test(file)),
     []
   );
+});
+
+test("carries the licences of the libraries in both bundles", () => {
+  const bundled = {
+    "apps/api/dist/bin": ["fastify", "@prisma/client", "pg", "zod"],
+    "apps/mobile/dist/web": ["react", "react-native-web", "i18next", "zod"]
+  };
+  for (const [folder, libraries] of Object.entries(bundled)) {
+    const notices = readFileSync(path.join(installed, folder, NOTICES_FILE), "utf8");
+    for (const library of libraries) {
+      assert.match(notices, new RegExp(`^${library} \\d`, "m"));
+      assert.ok(notices.includes(readFileSync(`node_modules/${library}/LICENSE`, "utf8").trim()), library);
+    }
+  }
 });
 
 test("depends on the versions that the API is tested with", () => {
@@ -40,7 +55,7 @@ test("depends on the versions that the API is tested with", () => {
 });
 
 test("answers --version and --help, and refuses other arguments", () => {
-  const run = (argument: string) => spawnSync(command, [argument], { encoding: "utf8", timeout: 30_000 });
+  const run = (argument: string) => spawnSync(command, [argument], { encoding: "utf8" });
   assert.equal(run("--version").stdout, `${version}\n`);
   assert.match(run("--help").stdout, /DATA_DIR/);
   assert.equal(run("--port=80").status, 2);
