@@ -62,21 +62,29 @@ test("a Free user filters by source and date, and sees what unlocks the rest", a
   await button(page, "Show 2 hands").waitFor();
 });
 
-/** Scrolls and, before the scroll has come to rest, taps the row in the middle. Gives its tag and its place. */
-const flickAndTap = (page: Page, distance: number) =>
-  page.evaluate(async (distance) => {
-    const middle = [innerWidth / 2, innerHeight / 2] as const;
-    let list = document.elementFromPoint(...middle)!;
+/**
+ * Drags the list a little each frame and, before it comes to rest, taps the row in the middle. Gives the row's
+ * tag and place, or null if the list has not kept up and is blank there.
+ */
+const dragAndTap = (page: Page, pixelsPerFrame: number) =>
+  page.evaluate(async (pixelsPerFrame) => {
+    const middle = innerHeight / 2;
+    let list = document.elementFromPoint(innerWidth / 2, middle)!;
     while (getComputedStyle(list).overflowY !== "auto") list = list.parentElement!;
-    let row;
-    for (list.scrollTop += distance; !row; list.scrollTop += row ? 0 : 5) {
+    for (let frame = 0; frame < 100; frame++) {
+      list.scrollTop += pixelsPerFrame;
       await new Promise(requestAnimationFrame);
-      row = document.elementFromPoint(...middle)!.closest("button");
+      // Lets React draw what the scroll asked for.
+      await new Promise((resolve) => setTimeout(resolve, 10));
     }
+    const row = [...list.querySelectorAll("button")].find(
+      (each) => Math.abs(each.getBoundingClientRect().top - middle) < each.offsetHeight
+    );
+    if (!row) return null;
     const tapped = { tag: /day \d+/.exec(row.textContent)![0], top: row.getBoundingClientRect().top };
     row.click();
     return tapped;
-  }, distance);
+  }, pixelsPerFrame);
 
 test("a long list draws few rows, also under a replay, and keeps its place until the search changes", async () => {
   const user = await createUser(app, { plan: "Pro" });
@@ -88,14 +96,15 @@ test("a long list draws few rows, also under a replay, and keeps its place until
   await openTab(page, "Hands");
   await page.getByText("day 299").waitFor();
 
-  for (const distance of [3000, 9000, -5000]) {
-    const { tag, top } = await flickAndTap(page, distance);
+  for (const pixelsPerFrame of [30, 50, -40]) {
+    const tapped = await dragAndTap(page, pixelsPerFrame);
+    assert.ok(tapped, "the list went blank");
     await button(page, "Next street").click();
     assert.ok((await page.getByText(/^day /).count()) < 30);
     await button(page, "Back").click();
-    const row = page.getByRole("button", { name: tag });
+    const row = page.getByRole("button", { name: tapped.tag });
     await row.waitFor();
-    assert.equal((await row.boundingBox())!.y, top);
+    assert.equal((await row.boundingBox())!.y, tapped.top);
   }
   await page.getByLabel("Search hands").fill("day");
   await page.getByText("day 299").waitFor();

@@ -21,6 +21,8 @@ function ShownScroller({ onScroll, ...props }: ScrollViewProps) {
   return (
     <ScrollView
       {...props}
+      // Without a rate, the web reports only the start and the end of a scroll.
+      scrollEventThrottle={1}
       onScroll={(event) => {
         if (event.nativeEvent.layoutMeasurement.height > 0) onScroll?.(event);
       }}
