@@ -2,7 +2,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/**/*.render.test.tsx"],
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1", "^uuid$": require.resolve("uuid") },
   setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/tests/support/nativeModules.ts"]
 });
 

@@ -10,6 +10,7 @@ import {
 } from "@trainer/shared/schemas";
 import assert from "node:assert/strict";
 import type { BrowserContextOptions, Page } from "playwright-core";
+import { v7 } from "uuid";
 
 import { PASSWORD, outcomes, signUpAt } from "../../apps/api/tests/support/client";
 
@@ -30,8 +31,9 @@ export async function createUser(
   /** Stores records on the server, the first as the oldest, and gives their ids. */
   async function seed<Kind extends RecordKind>(kind: Kind, drafts: RecordDraft<Kind>[]) {
     const edits = drafts.map((draft, index) => {
-      const createdAt = new Date(Date.now() - (drafts.length - index) * 1000).toISOString();
-      const stamp = { id: randomUUID(), editId: randomUUID(), createdAt, updatedAt: createdAt };
+      const msecs = Date.now() - (drafts.length - index) * 1000;
+      const createdAt = new Date(msecs).toISOString();
+      const stamp = { id: v7({ msecs }), editId: randomUUID(), createdAt, updatedAt: createdAt };
       return { kind, record: { ...draft, ...stamp, deleted: false } };
     });
     for (let start = 0; start < edits.length; start += LIMITS.editsPerPush) {

@@ -29,13 +29,17 @@ export const pathOfEdit = ({ kind, record }: RecordEdit): string => pathOf(kind,
 /** Few enough that parsing them fits between two frames on a phone. */
 const ENTRIES_PER_READ = 200;
 
-/** Reads every entry under a prefix, a few at a time. A damaged one is counted and left where it is. */
+/**
+ * Reads every entry under a prefix, a few at a time from the highest key down. `onFirst` gets the first few
+ * when more are to come. A damaged entry is counted and left where it is.
+ */
 export async function readEntries<Value>(
   store: KeyValueStore,
   prefix: string,
-  schema: z.ZodType<Value>
+  schema: z.ZodType<Value>,
+  onFirst?: (values: Value[]) => void
 ): Promise<{ values: Value[]; damaged: number }> {
-  const keys = await store.keys(prefix);
+  const keys = (await store.keys(prefix)).sort().reverse();
   const values: Value[] = [];
   let damaged = 0;
   const readFrom = (start: number) => store.read(keys.slice(start, start + ENTRIES_PER_READ));
@@ -48,6 +52,7 @@ export async function readEntries<Value>(
       if (value !== null) values.push(value);
       else if (text !== null) damaged += 1;
     }
+    if (start === ENTRIES_PER_READ && start < keys.length) onFirst?.(values);
     texts = await next;
   }
   return { values, damaged };

@@ -28,7 +28,8 @@ export class RecordStore {
   }
 
   list<Kind extends RecordKind>(kind: Kind): RecordList<Kind> {
-    if (!this.lists.has(kind)) this.lists.set(kind, new RecordList(() => this.readAll(kind)));
+    if (!this.lists.has(kind))
+      this.lists.set(kind, new RecordList((onLatest) => this.readAll(kind, onLatest)));
     return this.lists.get(kind) as RecordList<Kind>;
   }
 
@@ -103,12 +104,16 @@ export class RecordStore {
     this.lists.forEach((list, kind) => list.apply(latest.filter((edit) => edit.kind === kind)));
   }
 
-  private async readAll(kind: RecordKind): Promise<RecordEdit[]> {
+  private async readAll(kind: RecordKind, onLatest: (edits: RecordEdit[]) => void): Promise<RecordEdit[]> {
     await this.queue.load();
-    const { values, damaged } = await readEntries(this.store, SYNCED + pathOf(kind, ""), editOutlineOf(kind));
+    const overlaid = (copies: RecordEdit[]): RecordEdit[] =>
+      copies.concat(this.queue.all().flatMap(({ edit }) => (edit.kind === kind ? [edit] : [])));
+    const prefix = SYNCED + pathOf(kind, "");
+    const { values, damaged } = await readEntries(this.store, prefix, editOutlineOf(kind), (first) =>
+      onLatest(overlaid(first))
+    );
     if (damaged > 0) this.onDamagedCopy();
-    const queued = this.queue.all().map(({ edit }) => edit);
-    return values.concat(queued.filter((edit) => edit.kind === kind));
+    return overlaid(values);
   }
 
   private async readSynced(path: string): Promise<RecordEdit | null> {

@@ -9,8 +9,8 @@ jest.mock(
 );
 
 jest.mock("expo-crypto", () => {
-  const { randomUUID, randomFillSync } = require("node:crypto");
-  return { ...jest.requireActual("expo-crypto"), randomUUID, getRandomValues: randomFillSync };
+  const { randomFillSync } = require("node:crypto");
+  return { ...jest.requireActual("expo-crypto"), getRandomValues: randomFillSync };
 });
 
 jest.mock("expo-secure-store", () => {

@@ -49,6 +49,7 @@ export function testPhone(api: { url: string; time: { now: number } }, skewMs = 
   const device = { store, vault, send, now: () => api.time.now + faults.skewMs, newId: randomUUID };
   const phone = {
     entries,
+    store,
     vault,
     calls,
     faults,

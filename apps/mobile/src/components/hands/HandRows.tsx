@@ -11,11 +11,19 @@ import { HandRow } from "./HandRow";
 import { ReviewProgress } from "./ReviewProgress";
 
 interface HandRowsProps extends Pick<HandList, "matches" | "criteria" | "readOnlyIds"> {
+  /** False while more hands are being read. */
+  isWhole: boolean;
   onOpen: (id: string) => void;
 }
 
 /** Memoized, so that typing a query redraws the rows only once the matches have changed. */
-export const HandRows = memo(function HandRows({ matches, criteria, readOnlyIds, onOpen }: HandRowsProps) {
+export const HandRows = memo(function HandRows({
+  matches,
+  isWhole,
+  criteria,
+  readOnlyIds,
+  onOpen
+}: HandRowsProps) {
   const list = useRef<FlashListRef<RecordOf<"hand">>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -24,7 +32,7 @@ export const HandRows = memo(function HandRows({ matches, criteria, readOnlyIds,
   return (
     <>
       <View style={PROGRESS}>
-        <ReviewProgress hands={matches} />
+        <ReviewProgress hands={isWhole ? matches : null} />
       </View>
       <LongList
         ref={list}

@@ -14,7 +14,9 @@ import { useAccount } from "../account/useAccount";
 import { useReadOnlyIds, useRecords } from "../records/useRecords";
 import { useHandSearch } from "./useHandSearch";
 
-export interface HandList extends Pick<ListState<"hand">, "status" | "records"> {
+export interface HandList extends Pick<ListState<"hand">, "status"> {
+  /** All the hands, or until they are ready the latest few. */
+  records: readonly RecordOf<"hand">[];
   retry: () => void;
   /** The records that pass the search and the filters. */
   matches: readonly RecordOf<"hand">[];
@@ -28,7 +30,8 @@ export interface HandList extends Pick<ListState<"hand">, "status" | "records"> 
 }
 
 export function useHandList(): HandList {
-  const { records, status, retry } = useRecords("hand");
+  const { records: all, preview, status, retry } = useRecords("hand");
+  const records = status === "ready" ? all : preview;
   const hasAllFilters = useAccount().allows("allFilters");
   const [query, onQuery] = useState("");
   const [chosen, onFilters] = useState(NO_FILTERS);

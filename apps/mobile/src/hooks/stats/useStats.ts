@@ -13,7 +13,8 @@ export interface Accuracy {
 }
 
 interface Stats extends Loading {
-  handCounts: Record<"simulated" | "drilled" | "recorded", number>;
+  /** Saved hands can be thousands, so their count is null until they are read, and nothing waits for it. */
+  handCounts: Record<"simulated" | "drilled" | "recorded", number | null>;
   accuracy: Accuracy;
   sessions: readonly RecordOf<"session">[];
   totals: CurrencyTotal[];
@@ -21,9 +22,9 @@ interface Stats extends Loading {
 
 export function useStats(): Stats {
   const runs = useRecords("run");
-  const hands = useRecords("hand");
   const attempts = useRecords("drillAttempt");
   const sessions = useRecords("session");
+  const hands = useRecords("hand");
 
   const accuracy = useMemo(
     () => ({
@@ -37,10 +38,10 @@ export function useStats(): Stats {
   const handCounts = {
     simulated: runs.records.reduce((sum, { handsPlayed }) => sum + handsPlayed, 0),
     drilled: attempts.records.length,
-    recorded: hands.records.length
+    recorded: hands.status === "ready" ? hands.records.length : null
   };
   return {
-    ...allLoaded(runs, hands, attempts, sessions),
+    ...allLoaded(runs, attempts, sessions, ...(hands.status === "failed" ? [hands] : [])),
     handCounts,
     accuracy,
     sessions: sessions.records,

@@ -29,7 +29,7 @@ export function HandListView({ onAdd, onOpen, ...list }: HandListViewProps) {
     list.onFilters(NO_FILTERS);
   }
 
-  if (status !== "ready" || records.length === 0) {
+  if (records.length === 0) {
     return (
       <Screen {...frame}>
         {status === "ready" ? (
@@ -46,7 +46,15 @@ export function HandListView({ onAdd, onOpen, ...list }: HandListViewProps) {
         <HandFinder {...list} />
       </View>
       {matches.length > 0 ? (
-        <HandRows matches={matches} criteria={list.criteria} readOnlyIds={list.readOnlyIds} onOpen={onOpen} />
+        <HandRows
+          matches={matches}
+          isWhole={status === "ready"}
+          criteria={list.criteria}
+          readOnlyIds={list.readOnlyIds}
+          onOpen={onOpen}
+        />
+      ) : status !== "ready" ? (
+        <RecordsPending status={status} retry={list.retry} />
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
           <EmptyState icon="search" title={t("noMatch.title")} hint={t("noMatch.hint")}>

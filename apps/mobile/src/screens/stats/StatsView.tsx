@@ -18,7 +18,7 @@ interface StatsViewProps {
 const HAND_COUNTS = ["simulated", "drilled", "recorded"] as const;
 
 export function StatsView({ onBack, onDrill, onAddSession }: StatsViewProps) {
-  const { t } = useTranslation(["stats", "sessions"]);
+  const { t } = useTranslation(["stats", "sessions", "common"]);
   const format = useFormat();
   const { status, retry, handCounts, accuracy, sessions, totals } = useStats();
 
@@ -30,7 +30,11 @@ export function StatsView({ onBack, onDrill, onAddSession }: StatsViewProps) {
         <>
           <Panel title={t("hands.title")}>
             {HAND_COUNTS.map((kind) => (
-              <StatLine key={kind} label={t(`hands.${kind}`)} value={format.number(handCounts[kind])} />
+              <StatLine
+                key={kind}
+                label={t(`hands.${kind}`)}
+                value={handCounts[kind] === null ? t("common:loading") : format.number(handCounts[kind])}
+              />
             ))}
           </Panel>
           <AccuracyPanel {...accuracy} onDrill={onDrill} />
