@@ -1,17 +1,14 @@
 import assert from "node:assert/strict";
-import { readdirSync, readFileSync, statSync } from "node:fs";
+import { readdirSync, statSync } from "node:fs";
 import { test } from "node:test";
-
-import { create } from "fontkit";
 
 import { LANGUAGE_NAMES } from "../../src/i18n/languages";
 import { flatten, readCatalog } from "../support/catalogFiles";
+import { FONT_FAMILIES, FONT_FOLDER, openFont } from "../support/fontFiles";
 import { speaking } from "../support/speaking";
 
-const FOLDER = "apps/mobile/assets/fonts";
-const FAMILIES = { "en-US": ["en", "Latin"], "es-ES": ["es", "Latin"], "zh-Hans-CN": ["zh-Hans", "Chinese"] };
+const LOCALES = { en: "en-US", es: "es-ES", "zh-Hans": "zh-Hans-CN" };
 
-const openFont = (name) => create(readFileSync(`${FOLDER}/${name}.ttf`));
 const missingFrom = (font, text) =>
   [...new Set(text)]
     .filter((character) => character !== "\n" && !font.hasGlyphForCodePoint(character.codePointAt(0)))
@@ -28,11 +25,11 @@ function formattedSamples(locale) {
   ];
 }
 
-for (const [locale, [language, family]] of Object.entries(FAMILIES)) {
+for (const [language, family] of Object.entries(FONT_FAMILIES)) {
   for (const weight of ["Regular", "Bold"]) {
     test(`${family}-${weight} draws all of ${language}, with figures of equal width`, () => {
       const font = openFont(`${family}-${weight}`);
-      const text = [...flatten(readCatalog(language)).values(), ...formattedSamples(locale)].join("");
+      const text = [...flatten(readCatalog(language)).values(), ...formattedSamples(LOCALES[language])].join("");
       assert.equal(missingFrom(font, text), "", `Run "npm run fonts", or avoid: ${missingFrom(font, text)}`);
       const widths = font.layout("0123456789", ["tnum"]).positions.map(({ xAdvance }) => xAdvance);
       assert.equal(new Set(widths).size, 1);
@@ -45,8 +42,8 @@ test("the picker's own font draws every language's name", () => {
 });
 
 test("the fonts and their licences come to at most 3 MB", () => {
-  const files = readdirSync(FOLDER);
-  assert.ok(files.reduce((sum, file) => sum + statSync(`${FOLDER}/${file}`).size, 0) <= 3_000_000);
+  const files = readdirSync(FONT_FOLDER);
+  assert.ok(files.reduce((sum, file) => sum + statSync(`${FONT_FOLDER}/${file}`).size, 0) <= 3_000_000);
   assert.deepEqual(files.filter((file) => file.endsWith(".txt")).sort(), [
     "Inter-OFL.txt",
     "NotoSansSC-OFL.txt"
