@@ -1,7 +1,7 @@
 import type { PaidPlan } from "@trainer/shared/schemas";
 
 import { createUser, signIn, type User } from "../support/accounts";
-import { screenshot } from "../support/browser";
+import { screenshot, VIEWPORTS } from "../support/browser";
 import type { startSuite } from "../support/suite";
 import { createFinders } from "./finders";
 import { inspect, prepareInspection } from "./inspect";
@@ -27,7 +27,17 @@ function typedTexts(value: unknown, isTyped = false): string[] {
 }
 
 export async function createGuide(app: Suite, reader: Reader, tourName: string, visits: VisitLog) {
-  const page = await app.openDevice({ locale: reader.locale, timezoneId: reader.timezoneId });
+  const page = await app.openDevice({
+    locale: reader.locale,
+    timezoneId: reader.timezoneId,
+    viewport: VIEWPORTS[reader.width],
+    // At the phone's density, a tablet's pictures would take four times as long.
+    deviceScaleFactor: reader.width === "tablet" ? 1 : 2,
+    storageState: {
+      cookies: [],
+      origins: [{ origin: app.url, localStorage: [{ name: "appearance", value: reader.theme }] }]
+    }
+  });
   const vocabulary = await prepareInspection(page, reader);
   const finders = createFinders(page, reader);
   const faults: string[] = [];

@@ -1,6 +1,7 @@
 import { buildSync } from "esbuild";
 import type { Page } from "playwright-core";
 
+import { VIEWPORTS } from "../support/browser";
 import type { Fault } from "./inPage/layoutFaults";
 import type {} from "./inPage/main";
 import { ENGLISH, type Reader } from "./readers";
@@ -42,6 +43,13 @@ export async function inspect(
     );
   }
 
+  async function resize(width: Reader["width"]): Promise<void> {
+    if (page.viewportSize()?.width === VIEWPORTS[width].width) return;
+    await page.setViewportSize(VIEWPORTS[width]);
+    await page.waitForFunction((wanted) => innerWidth === wanted, VIEWPORTS[width].width);
+    await page.evaluate(() => inspector.settled());
+  }
+
   const layout = await layoutFaultsAt(1);
   const { texts, lang, controls } = await page.evaluate(() => ({
     texts: inspector.shownTexts(),
@@ -50,9 +58,12 @@ export async function inspect(
   }));
   await picture("");
 
+  // Large text is hardest on the smallest screen, so a tablet shrinks for it.
+  await resize("phone");
   const largeLayout = await layoutFaultsAt(LARGE_TEXT);
   if (largeLayout.length > 0) await picture("-large");
   await page.evaluate(() => inspector.setTextSize(1));
+  await resize(reader.width);
 
   const faults = [
     ...(lang === reader.language ? [] : [{ kind: "wrong page language", text: lang }]),

@@ -1,4 +1,5 @@
 // TOUR=table READER=es narrows the walk; both take a list with commas.
+// THEME=light WIDTH=tablet gives every reader that look in place of their own.
 import assert from "node:assert/strict";
 import { readdirSync } from "node:fs";
 import path from "node:path";
@@ -7,14 +8,24 @@ import { test } from "node:test";
 import { startSuite } from "../support/suite";
 import { createGuide, type Tour } from "./guide";
 import { createVisitLog, findRoutes, findSheets } from "./places";
-import { READERS, type Reader } from "./readers";
+import { READERS, THEMES, WIDTHS, type Reader } from "./readers";
 
 const isWanted = (name: string, wanted?: string): boolean => !wanted || wanted.split(",").includes(name);
+
+function chosen<Option extends string>(setting: string, options: readonly Option[]): Option | undefined {
+  const option = options.find((name) => name === process.env[setting]);
+  assert.ok(option || !process.env[setting], `${setting} is ${options.join(" or ")}`);
+  return option;
+}
 
 const tourNames = readdirSync("e2e/tours")
   .map((file) => path.basename(file, ".ts"))
   .filter((name) => isWanted(name, process.env.TOUR));
-const readers = READERS.filter(({ name }) => isWanted(name, process.env.READER));
+const readers = READERS.filter(({ name }) => isWanted(name, process.env.READER)).map((reader) => ({
+  ...reader,
+  theme: chosen("THEME", THEMES) ?? reader.theme,
+  width: chosen("WIDTH", WIDTHS) ?? reader.width
+}));
 assert.ok(tourNames.length > 0 && readers.length > 0, "TOUR or READER names nothing that exists");
 
 const visits = createVisitLog(findRoutes("apps/mobile/app"), findSheets("apps/mobile/src"));

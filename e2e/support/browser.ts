@@ -2,7 +2,7 @@ import { execFileSync } from "node:child_process";
 
 import { chromium, type Browser, type BrowserContextOptions, type Page } from "playwright-core";
 
-const SMALL_PHONE = { width: 360, height: 640 };
+export const VIEWPORTS = { phone: { width: 360, height: 640 }, tablet: { width: 820, height: 1180 } };
 
 export function launchBrowser() {
   const executablePath =
@@ -14,7 +14,7 @@ export function launchBrowser() {
 export async function newDevice(browser: Browser, baseURL: string, options: BrowserContextOptions = {}) {
   const context = await browser.newContext({
     baseURL,
-    viewport: SMALL_PHONE,
+    viewport: VIEWPORTS.phone,
     deviceScaleFactor: 2,
     hasTouch: true,
     locale: "en-US",
