@@ -1,5 +1,5 @@
 // Reads the app's routes and sheets from its files, so that a new one cannot skip the walk.
-import { existsSync, readdirSync, readFileSync } from "node:fs";
+import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 const NOT_FOUND = "/+not-found";
@@ -28,14 +28,13 @@ export interface SheetFile {
   components: string[];
 }
 
-/** Every file that is named as a sheet or draws one, less those that only a phone loads. */
+/** Every file that is named as a sheet or draws one. */
 export function findSheets(folder: string): SheetFile[] {
   return componentFiles(folder).flatMap((file) => {
     const source = readFileSync(path.join(folder, file), "utf8");
-    const hasWebTwin = existsSync(path.join(folder, file.replace(/\.tsx$/, ".web.tsx")));
     const isSheet = file.endsWith("Sheet.tsx") || /<(Confirm)?Sheet\b/.test(source);
     const components = [...source.matchAll(/export (?:function|const) ([A-Z]\w+)/g)].map(([, name]) => name);
-    return isSheet && !hasWebTwin ? [{ file, components }] : [];
+    return isSheet ? [{ file, components }] : [];
   });
 }
 

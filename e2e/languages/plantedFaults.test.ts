@@ -68,7 +68,7 @@ test("a route or sheet stays unvisited until a checkpoint really shows it", asyn
   const visits = newVisitLog();
   const guide = await createGuide(app, readerNamed("en"), "planted", visits);
   const left = () =>
-    ["/session-editor", "components/kit/DatePicker.web.tsx"].filter((place) =>
+    ["/session-editor", "components/kit/CalendarSheet.tsx"].filter((place) =>
       visits.unvisited().includes(place)
     );
   await guide.signIn(await guide.createUser());
@@ -77,7 +77,7 @@ test("a route or sheet stays unvisited until a checkpoint really shows it", asyn
   assert.equal(left().length, 2);
 
   await guide.checkpoint("screen");
-  assert.deepEqual(left(), ["components/kit/DatePicker.web.tsx"]);
+  assert.deepEqual(left(), ["components/kit/CalendarSheet.tsx"]);
   await guide.tap("sessions:field.date");
   await guide.checkpoint("sheet");
   assert.deepEqual(left(), []);

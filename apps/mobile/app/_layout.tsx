@@ -1,8 +1,9 @@
-import { Stack, type ErrorBoundaryProps } from "expo-router";
+import type { ErrorBoundaryProps } from "expo-router";
 import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { LanguageProvider } from "@/i18n";
+import { PageStack } from "@/layout";
 import { SignInProvider } from "@/providers/SignInProvider";
 import { CrashView } from "@/screens/shell/CrashView";
 import { reportCrash } from "@/services/crashes/crashReports";
@@ -14,7 +15,7 @@ export default function AppShell() {
       <LanguageProvider>
         <AppearanceProvider>
           <SignInProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <PageStack />
           </SignInProvider>
         </AppearanceProvider>
       </LanguageProvider>

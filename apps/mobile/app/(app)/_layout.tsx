@@ -1,6 +1,7 @@
-import { Redirect, Stack } from "expo-router";
+import { Redirect } from "expo-router";
 
 import { useSignal } from "@/hooks/useSignal";
+import { PageStack } from "@/layout";
 import { useSignInState } from "@/providers/SignInProvider";
 import { WorkspaceProvider } from "@/providers/WorkspaceProvider";
 
@@ -9,7 +10,7 @@ export default function SignedInLayout() {
   if (status.kind !== "signedIn") return <Redirect href="/sign-in" />;
   return (
     <WorkspaceProvider key={status.workspace.userId} workspace={status.workspace}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <PageStack />
     </WorkspaceProvider>
   );
 }

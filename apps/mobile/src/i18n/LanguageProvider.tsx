@@ -6,7 +6,7 @@ import { Platform } from "react-native";
 import { createTranslator } from "./createTranslator";
 import { createFormats, type Formats } from "./formats/createFormats";
 import { readLanguageChoice, storeLanguageChoice } from "./languageChoice";
-import { languageForDevice, localeFor, type Language } from "./languages";
+import { isFirstOnDevice, languageForDevice, localeFor, type Language } from "./languages";
 import { createPokerWords, type PokerWords } from "./poker/createPokerWords";
 import { loadTypeface, typefaceOf, type Typeface } from "./typefaces";
 
@@ -16,6 +16,7 @@ interface LanguageState {
   locale: string;
   /** What was chosen on this device; null while the app follows the device's list. */
   choice: Language | null;
+  isDeviceLanguage: boolean;
   setLanguage: (language: Language) => void;
   formats: Formats;
   pokerWords: PokerWords;
@@ -51,6 +52,7 @@ export function LanguageProvider({ children }: { children: ReactNode }) {
         language,
         locale,
         choice,
+        isDeviceLanguage: isFirstOnDevice(language, deviceLocales),
         formats,
         pokerWords: createPokerWords(translator, locale, formats)
       });

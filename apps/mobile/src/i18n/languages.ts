@@ -30,6 +30,11 @@ export function languageForDevice(deviceLocales: readonly DeviceLocale[]): Langu
   return [...exact, ...deviceLocales].map(languageOf).find(Boolean) ?? "en";
 }
 
+/** Whether the system's own dialogs, which follow the first language of its list, speak this one. */
+export function isFirstOnDevice(language: Language, [first]: readonly DeviceLocale[]): boolean {
+  return languageOf(first) === language && !TRADITIONAL_CHINESE.test(first.languageTag);
+}
+
 /** The tag that numbers and dates follow: the language's words with the device's region, such as es-MX. */
 export function localeFor(language: Language, deviceLocales: readonly DeviceLocale[]): string {
   const sameLanguage = deviceLocales.filter((deviceLocale) => languageOf(deviceLocale) === language);

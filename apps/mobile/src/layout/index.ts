@@ -1,3 +1,4 @@
+export { PageStack } from "./PageStack";
 export { Screen } from "./Screen";
 export { TabBar } from "./TabBar";
 export { useIsWide } from "./useIsWide";

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from "react";
-import { useColorScheme } from "react-native";
+import { Appearance as SystemLook, Platform, useColorScheme } from "react-native";
 
 import { PALETTES, type Palette, type Scheme } from "./palettes";
 
@@ -37,6 +37,12 @@ export function AppearanceProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     void setBackgroundColorAsync(PALETTES[scheme].page);
   }, [scheme]);
+
+  // The system draws the date dialog, the share sheet and the navigation bar, in its own theme unless told.
+  useEffect(() => {
+    if (appearance === null || Platform.OS === "web") return;
+    SystemLook.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [appearance]);
 
   const setting = useMemo(() => {
     const setAppearance = (choice: Appearance) => {

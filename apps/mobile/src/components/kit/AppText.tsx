@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
 import { useTextStyle, type TextVariant, type Tone } from "@/theme";
 
@@ -21,8 +21,11 @@ export function AppText({
   ...rest
 }: AppTextProps) {
   const textStyle = useTextStyle(variant, tone, bold);
+  // A browser reads out both by itself, but a phone's Text knows neither.
+  const isLive = Platform.OS !== "web" && (rest.role === "alert" || rest["aria-live"] === "polite");
   return (
     <Text
+      accessibilityLiveRegion={isLive ? "polite" : undefined}
       {...rest}
       style={[styles.base, textStyle, centered && styles.centered, tabular && styles.tabular, style]}
     />

@@ -1,3 +1,4 @@
+import { useCalendars, Weekday } from "expo-localization";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,14 +7,21 @@ import { corner, themedStyles } from "@/theme";
 import { daysOfMonth, noonOf } from "@/utilities/calendarDate";
 
 import { AppText } from "./AppText";
-import type { DatePickerProps } from "./DatePicker";
 import { Row } from "./Flex";
 import { IconButton } from "./IconButton";
 import { Sheet } from "./Sheet";
 import { Tappable } from "./Tappable";
 
-/** The phones' picker draws nothing in a browser, and a browser's own ignores the app's language. */
-export function DatePicker({ title, openedOn, onPick, onClose }: DatePickerProps) {
+export interface DatePickerProps {
+  title: string;
+  /** The day to start from, or null while it is closed. */
+  openedOn: string | null;
+  onPick: (date: string) => void;
+  onClose: () => void;
+}
+
+/** A calendar in the app's language, for where the platform's own cannot be. */
+export function CalendarSheet({ title, openedOn, onPick, onClose }: DatePickerProps) {
   return (
     <Sheet visible={openedOn !== null} title={title} onClose={onClose}>
       {openedOn !== null && <MonthGrid chosen={openedOn} onPick={onPick} />}
@@ -27,7 +35,8 @@ function MonthGrid({ chosen, onPick }: { chosen: string; onPick: (date: string) 
   const styles = useStyles();
   const [monthsAhead, setMonthsAhead] = useState(0);
   const days = daysOfMonth(chosen, monthsAhead);
-  const blanks = (noonOf(days[0]).getDay() + 6) % 7;
+  const firstWeekday = useCalendars()[0].firstWeekday ?? Weekday.MONDAY;
+  const blanks = (noonOf(days[0]).getDay() + Weekday.SUNDAY - firstWeekday + 7) % 7;
 
   return (
     <>

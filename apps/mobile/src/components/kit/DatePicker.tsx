@@ -1,19 +1,24 @@
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 
 import { useLanguage } from "@/i18n";
 import { useAppearance, usePalette } from "@/theme";
 import { calendarDateOf, noonOf } from "@/utilities/calendarDate";
 
-export interface DatePickerProps {
-  title: string;
-  /** The day to start from, or null while it is closed. */
-  openedOn: string | null;
-  onPick: (date: string) => void;
-  onClose: () => void;
+import { CalendarSheet, type DatePickerProps } from "./CalendarSheet";
+
+/** iOS draws its wheels in the locale that it is given. Android's dialog speaks only the phone's language. */
+export function DatePicker(props: DatePickerProps) {
+  const { isDeviceLanguage } = useLanguage();
+  return Platform.OS === "ios" || isDeviceLanguage ? (
+    <SystemPicker {...props} />
+  ) : (
+    <CalendarSheet {...props} />
+  );
 }
 
-export function DatePicker({ openedOn, onPick, onClose }: DatePickerProps) {
+function SystemPicker({ openedOn, onPick, onClose }: DatePickerProps) {
   const { t } = useTranslation("common");
   const { scheme } = useAppearance();
   const { accentText } = usePalette();

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StatusBar, StyleSheet, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 
 import { controlHeight, corner, space, themedStyles, usePalette } from "@/theme";
@@ -70,6 +70,8 @@ const useStyles = themedStyles((palette) => ({
   anchor: { ...StyleSheet.absoluteFill, opacity: 0 },
   anchorFace: { flex: 1 },
   list: {
+    // The library adds Android's status bar to a position that already counts it in an edge-to-edge app.
+    top: -(StatusBar.currentHeight ?? 0),
     backgroundColor: palette.card,
     borderColor: palette.border,
     borderRadius: corner.md,

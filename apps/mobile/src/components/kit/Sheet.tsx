@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -10,6 +10,7 @@ import { columnWidth, corner, space, themedStyles } from "@/theme";
 import { AppText } from "./AppText";
 import { Column, Row } from "./Flex";
 import { IconButton } from "./IconButton";
+import { SheetWindow } from "./SheetWindow";
 import { useSheetSlide } from "./useSheetSlide";
 
 export interface SheetProps {
@@ -22,7 +23,12 @@ export interface SheetProps {
 }
 
 export function Sheet(props: SheetProps) {
-  return props.visible ? <OpenSheet {...props} /> : null;
+  if (!props.visible) return null;
+  return (
+    <SheetWindow title={props.title} onClose={props.onClose}>
+      <OpenSheet {...props} />
+    </SheetWindow>
+  );
 }
 
 function OpenSheet({ title, onClose, children, footer }: SheetProps) {
@@ -32,43 +38,32 @@ function OpenSheet({ title, onClose, children, footer }: SheetProps) {
   const { drag, slide } = useSheetSlide(onClose);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <GestureHandlerRootView style={styles.fill}>
-        <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.stage, { paddingTop: insets.top + space.xl }]}
-        >
-          <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }, slide]}>
-            <GestureDetector gesture={drag}>
-              <View collapsable={false}>
-                <View style={styles.handle} />
-                <Row justify="space-between" style={styles.heading}>
-                  <AppText variant="heading" role="heading">
-                    {title}
-                  </AppText>
-                  <IconButton icon="close" tone="muted" label={t("close")} onPress={onClose} />
-                </Row>
-              </View>
-            </GestureDetector>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
-            {footer && (
-              <Column gap="sm" style={styles.footer}>
-                {footer}
-              </Column>
-            )}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <GestureHandlerRootView style={styles.fill}>
+      <Pressable aria-hidden tabIndex={-1} style={styles.scrim} onPress={onClose} />
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.xl }]}>
+        <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + space.lg }, slide]}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false}>
+              <View style={styles.handle} />
+              <Row justify="space-between" style={styles.heading}>
+                <AppText variant="heading" role="heading">
+                  {title}
+                </AppText>
+                <IconButton icon="close" tone="muted" label={t("close")} onPress={onClose} />
+              </Row>
+            </View>
+          </GestureDetector>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && (
+            <Column gap="sm" style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
   );
 }
 

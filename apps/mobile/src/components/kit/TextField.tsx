@@ -4,6 +4,7 @@ import { TextInput, View, type TextInputProps } from "react-native";
 import { controlHeight, space, useAppearance, usePalette, useTextStyle } from "@/theme";
 
 import { FieldFrame, type FieldWords } from "./FieldFrame";
+import { useCanOpenKeyboard } from "./SheetWindow";
 import { useSurfaces } from "./surfaces";
 
 export interface TextFieldProps extends FieldWords, TextInputProps {
@@ -20,6 +21,7 @@ export function TextField({
   error,
   hideLabel,
   trailing,
+  autoFocus,
   style,
   onFocus,
   onBlur,
@@ -29,9 +31,13 @@ export function TextField({
   const palette = usePalette();
   const surfaces = useSurfaces();
   const { color, fontFamily } = useTextStyle("body", "text");
+  const takesFocus = useCanOpenKeyboard() && autoFocus;
 
   const input = (
     <TextInput
+      // A field reads autoFocus only as it mounts.
+      key={takesFocus ? "focused" : "waiting"}
+      autoFocus={takesFocus}
       aria-label={label}
       placeholderTextColor={palette.muted}
       keyboardAppearance={useAppearance().scheme}
