@@ -13,7 +13,7 @@ const { combos, wins, winScale } = matchups;
 let table: MatchupTable | undefined;
 
 /** The chance that the hero's class wins outright, all-in before the flop. */
-export const preflopWinChance = (heroClass: number, rivalClass: number): number =>
+const preflopWinChance = (heroClass: number, rivalClass: number): number =>
   wins[heroClass * CLASS_COUNT + rivalClass] / winScale;
 
 /** The hero's share of the pot, ties split, over every pair of hands in the two classes and every board. */

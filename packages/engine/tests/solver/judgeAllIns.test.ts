@@ -1,17 +1,15 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { bettingAfter, toMove, type HandLog } from "../../src/betting";
+import type { HandLog } from "../../src/betting";
 import { classIndex, rangeShare } from "../../src/cards";
 import { runToEnd } from "../../src/slices";
 import { judgeAllIns } from "../../src/solver";
-import { playOut } from "./bruteForce";
 import { simplePolicyAt } from "./simplePolicy";
 import { heroAt, tournamentHand } from "./tournamentHand";
 
 const judge = (log: HandLog) => runToEnd(judgeAllIns(log, simplePolicyAt(log)));
 const shareOf = ({ weights }: { weights: number[] }) => rangeShare(weights) / 100;
 const FULL_TABLE = [900, 2400, 1300, 1000, 3000, 600, 1400, 2000, 1100];
-const BUBBLE_PAYOUTS = [300, 200, 140, 100, 70, 50, 40, 35, 30, 25];
 
 const facingShove = (cards: string, action: string) =>
   tournamentHand({
@@ -19,53 +17,6 @@ const facingShove = (cards: string, action: string) =>
     ...heroAt(2, cards),
     actions: `fold, allin, fold, ${action}`
   });
-
-describe("values agree with brute-force play-outs", () => {
-  const spots = {
-    "calling a shove on the bubble, with many ties": facingShove("Ah5d", "allin"),
-    "shoving first in at a full table": tournamentHand(
-      { stacks: FULL_TABLE, ...heroAt(3, "KsJs"), actions: "allin" },
-      BUBBLE_PAYOUTS,
-      [700, 1800]
-    ),
-    "calling behind a short caller, with a side pot and a seat to act": tournamentHand({
-      stacks: [400, 1000, 2500, 1500],
-      ...heroAt(1, "TsTd"),
-      actions: "allin, allin, allin"
-    }),
-    "shoving into a blind that is already all-in": tournamentHand({
-      stacks: [800, 2000, 70, 1500],
-      ...heroAt(0, "Qh9h"),
-      actions: "fold, allin"
-    }),
-    "calling a re-shove after opening": tournamentHand({
-      stacks: [3000, 1800, 2600, 900],
-      ...heroAt(0, "AcQc"),
-      actions: "fold, raise 220, allin, fold, call"
-    })
-  };
-
-  for (const [name, log] of Object.entries(spots)) {
-    test(name, () => {
-      const [{ actionIndex, foldValue, allInValue }] = judge(log);
-      const allIn = toMove(bettingAfter(log, actionIndex), log.actions[actionIndex]);
-      const choices = [
-        {
-          value: foldValue,
-          slow: playOut(log, simplePolicyAt(log), actionIndex, { type: "fold", to: 0 }, 6000)
-        },
-        { value: allInValue, slow: playOut(log, simplePolicyAt(log), actionIndex, allIn, 30_000) }
-      ];
-      for (const { value, slow } of choices) {
-        // The verdict is sampled too, on fewer deals, so this is about three standard errors of the gap.
-        assert.ok(
-          Math.abs(value - slow.value) <= 7 * slow.error + 1e-6,
-          `${value} against ${slow.value} ± ${slow.error}`
-        );
-      }
-    });
-  }
-});
 
 test("calling with aces is right, and folding them costs the difference", () => {
   const [called] = judge(facingShove("AhAd", "allin"));

@@ -1,15 +1,17 @@
 import { BOARD_SIZES, MAX_SEATS } from "../../betting";
-import { randomUnit, type Card, type RandomSource } from "../../cards";
-import { takeFreeCard } from "../../equity";
+import { randomUnit, shuffleFront, type RandomSource } from "../../cards";
 import { boardEvaluator } from "../../evaluator";
 import type { Sliced } from "../../slices";
-import { preflopWinChance } from "../preflopEquity";
 import type { Decision, Ending, PlayNode } from "./playTree";
 import type { TableDeal } from "./tableDeals";
 
-const DEALS_PER_BATCH = 4000;
-const MOST_DEALS = 24_000;
-const DEALS_PER_SLICE = 30;
+const DEALS_PER_BATCH = 2000;
+const MOST_DEALS = 16_000;
+const DEALS_PER_SLICE = 20;
+/** As many as a nine-seat deal leaves cards for. */
+const BOARDS_IF_ALL_IN = 6;
+/** Who wins a showdown among the others hardly moves the hero's prize. */
+const BOARDS_IF_FOLD = 1;
 
 /** In payout units. */
 export interface ChoiceValues {
@@ -32,29 +34,28 @@ function chooseOption({ options }: Decision, handClass: number, random: RandomSo
 
 const strengths = new Array<number>(MAX_SEATS).fill(0);
 
-/** Two hands need no board: the table knows how often each wins. */
-function duelPrize({ showdownSeats: [first, second], prizeOf }: Ending, classes: number[]): number {
-  const wins = preflopWinChance(classes[first], classes[second]);
-  const losses = preflopWinChance(classes[second], classes[first]);
-  strengths[second] = 0;
-  strengths[first] = 1;
-  const ifWin = prizeOf(strengths);
-  strengths[first] = -1;
-  const ifLose = prizeOf(strengths);
-  strengths[first] = 0;
-  return wins * ifWin + losses * ifLose + (1 - wins - losses) * prizeOf(strengths);
-}
-
-function prizeAt(ending: Ending, { cards, classes, taken }: TableDeal, random: RandomSource): number {
-  const { showdownSeats, prizeOf } = ending;
+/** The mean over several boards cut from one shuffle. They share no card, so their luck largely cancels. */
+function prizeAt(
+  { showdownSeats, prizeOf }: Ending,
+  deal: TableDeal,
+  boardCount: number,
+  random: RandomSource
+): number {
   if (showdownSeats.length === 1) return prizeOf(strengths);
-  if (showdownSeats.length === 2) return duelPrize(ending, classes);
-  const board: Card[] = [];
-  while (board.length < BOARD_SIZES.river) board.push(takeFreeCard(random, taken));
-  for (const card of board) taken[card] = 0;
-  const strengthOf = boardEvaluator(board);
-  for (const seat of showdownSeats) strengths[seat] = strengthOf(cards[2 * seat], cards[2 * seat + 1]);
-  return prizeOf(strengths);
+  const { cards } = deal;
+  const stub = deal.stub();
+  const cardCount = boardCount * BOARD_SIZES.river;
+  shuffleFront(random, stub, cardCount);
+  let sum = 0;
+  for (let first = 0; first < cardCount; first += BOARD_SIZES.river) {
+    const strengthOf = boardEvaluator(stub.slice(first, first + BOARD_SIZES.river));
+    for (let place = 0; place < showdownSeats.length; place++) {
+      const seat = showdownSeats[place];
+      strengths[seat] = strengthOf(cards[2 * seat], cards[2 * seat + 1]);
+    }
+    sum += prizeOf(strengths);
+  }
+  return sum / boardCount;
 }
 
 function* playToEnding(root: PlayNode, classes: number[], random: RandomSource): Sliced<Ending> {
@@ -84,9 +85,14 @@ export function* valueChoices(
   for (let count = 1; ; count++) {
     if (count % DEALS_PER_SLICE === 0) yield;
     if (!deal.redeal()) return null;
-    const foldPrize = prizeAt(yield* playToEnding(ifFold, deal.classes, random), deal, random);
+    const foldPrize = prizeAt(
+      yield* playToEnding(ifFold, deal.classes, random),
+      deal,
+      BOARDS_IF_FOLD,
+      random
+    );
     const ending = yield* playToEnding(ifAllIn, deal.classes, random);
-    const gain = prizeAt(ending, deal, random) - foldPrize;
+    const gain = prizeAt(ending, deal, BOARDS_IF_ALL_IN, random) - foldPrize;
     foldSum += foldPrize;
     gainSum += gain;
     squareSum += gain * gain;
