@@ -23,7 +23,7 @@ const { metafile } = await build({
   platform: "node",
   target: "node20",
   format: "esm",
-  // These two load WebAssembly and native code from their own folders.
+  // These load WebAssembly and native code from their own folders.
   external: Object.keys(manifest.dependencies),
   // The CommonJS libraries in the bundle require Node's modules.
   banner: {

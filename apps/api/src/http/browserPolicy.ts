@@ -26,6 +26,6 @@ export async function applyBrowserPolicy(app: FastifyInstance, config: ServerCon
     }
   });
   if (config.corsOrigins.length > 0) {
-    await app.register(cors, { origin: config.corsOrigins, methods: ["GET", "POST", "PATCH", "DELETE"] });
+    await app.register(cors, { origin: config.corsOrigins, methods: ["GET", "POST", "PATCH"] });
   }
 }

@@ -6,4 +6,3 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export const isoTime = (time: number): string => new Date(time).toISOString();
-export const utcDayOf = (time: number): string => isoTime(time).slice(0, "YYYY-MM-DD".length);

@@ -9,6 +9,10 @@ const listSchema = z
   .default("")
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const originSchema = z
+  .url({ protocol: /^https?$/, error: "must start with http:// or https://" })
+  .transform((address) => new URL(address).origin);
+
 const proxySchema = z.union(
   [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(["loopback", "uniquelocal"])],
   "must list addresses, ranges, loopback or uniquelocal"
@@ -26,9 +30,9 @@ const environmentSchema = z.object({
   BILLING: z.enum(["local", "off"]).optional(),
   WEB_DIR: z.string().optional(),
   TRUST_PROXY: listSchema.pipe(z.array(proxySchema)),
-  CORS_ORIGINS: listSchema,
+  CORS_ORIGINS: listSchema.pipe(z.array(originSchema)),
   SIGN_IN_REDIRECTS: listSchema.pipe(z.array(z.url())),
-  EXPO_PUBLIC_SENTRY_DSN: z.url().optional(),
+  EXPO_PUBLIC_SENTRY_DSN: originSchema.optional(),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info"]).default("warn")
 });
 
@@ -48,8 +52,8 @@ export interface ServerConfig {
 }
 
 export function readConfig(environment: Record<string, string | undefined>): ServerConfig {
-  // An empty value is how compose files and shells say "not set".
-  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  // An empty value is how compose files and shells say "not set", and a file saved on Windows adds a return to each.
+  const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const parsed = environmentSchema.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
     const [{ path: setting, message }] = parsed.error.issues;
@@ -68,7 +72,7 @@ export function readConfig(environment: Record<string, string | undefined>): Ser
     trustedProxies: settings.TRUST_PROXY,
     corsOrigins: settings.CORS_ORIGINS,
     signInRedirects: settings.SIGN_IN_REDIRECTS,
-    sentryOrigin: settings.EXPO_PUBLIC_SENTRY_DSN && new URL(settings.EXPO_PUBLIC_SENTRY_DSN).origin,
+    sentryOrigin: settings.EXPO_PUBLIC_SENTRY_DSN,
     logLevel: settings.LOG_LEVEL
   };
 }

@@ -1,34 +1,30 @@
 import { existsSync } from "node:fs";
-import { mkdir, readFile, rename, writeFile } from "node:fs/promises";
+import { mkdir, open, readFile, rename, writeFile } from "node:fs/promises";
 import path from "node:path";
-
-import lockfile from "proper-lockfile";
 
 import { StartupFailure } from "./failures";
 import { randomSecret } from "./signer";
 
-/** A running server touches its lock every second, so one left by a killed server is taken over after this. */
-const STALE_LOCK_MS = 5_000;
-const RETRY_MS = 250;
-
-/** Makes the folder and keeps other servers out of it. Returns what releases it. */
+/**
+ * Makes the folder and keeps other servers out of it. Returns what releases it. The system holds the lock, so it
+ * lasts while the server is busy or suspended, and ends the moment that it is killed.
+ */
 export async function lockDataFolder(folder: string): Promise<() => Promise<void>> {
-  try {
-    await mkdir(folder, { recursive: true, mode: 0o700 });
-    return await lockfile.lock(folder, {
-      lockfilePath: path.join(folder, "lock"),
-      stale: STALE_LOCK_MS,
-      update: 1_000,
-      retries: { retries: (1.4 * STALE_LOCK_MS) / RETRY_MS, factor: 1, minTimeout: RETRY_MS }
+  // Native code that is not built for musl, where a server on PostgreSQL must still start.
+  const { tryLock } = await import("fs-native-extensions");
+  const lockFile = await mkdir(folder, { recursive: true, mode: 0o700 })
+    .then(() => open(path.join(folder, "server.lock"), "a+"))
+    .catch(({ code }: NodeJS.ErrnoException) => {
+      throw new StartupFailure(
+        `The data folder ${folder} cannot be written (${code}). Set DATA_DIR to another folder.`
+      );
     });
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
+  if (!tryLock(lockFile.fd)) {
     throw new StartupFailure(
-      code === "ELOCKED"
-        ? `The data folder ${folder} is locked by another running server. Stop it, or set DATA_DIR to another folder.`
-        : `The data folder ${folder} cannot be written (${code}). Set DATA_DIR to another folder.`
+      `The data folder ${folder} is locked by another running server. Stop it, or set DATA_DIR to another folder.`
     );
   }
+  return () => lockFile.close();
 }
 
 /** The folder's own signing key, made on first use. */

@@ -9,7 +9,12 @@ export interface OpenDatabase {
   close(): Promise<void>;
 }
 
+/** Work queues: for the embedded database's one connection, and on PostgreSQL for the pool or a user's row lock. */
+export const QUEUE_WAIT_MS = 60_000;
+
 export function connectPrisma(adapter: NonNullable<Prisma.PrismaClientOptions["adapter"]>): Database {
-  // Transactions queue: behind each other on the embedded database, and behind a user's row lock on PostgreSQL.
-  return new PrismaClient({ adapter, transactionOptions: { maxWait: 30_000, timeout: 30_000 } });
+  return new PrismaClient({
+    adapter,
+    transactionOptions: { maxWait: QUEUE_WAIT_MS, timeout: QUEUE_WAIT_MS }
+  });
 }

@@ -18,13 +18,29 @@ test("local billing is on for the embedded database and off for PostgreSQL, unle
   );
 });
 
+test("settings read the same with spaces, a Windows line end or a closing slash", () => {
+  assert.deepEqual(
+    readConfig({
+      HOST: "0.0.0.0\r",
+      BILLING: " off",
+      CORS_ORIGINS: "https://Poker.example.com/, http://a.test:81"
+    }),
+    readConfig({
+      HOST: "0.0.0.0",
+      BILLING: "off",
+      CORS_ORIGINS: "https://poker.example.com,http://a.test:81"
+    })
+  );
+});
+
 test("a bad setting is named", () => {
   const bad = {
     PORT: "eighty",
     SIGNING_KEY: "short",
     BILLING: "yes",
     DATABASE_URL: "mysql://x",
-    TRUST_PROXY: "true"
+    TRUST_PROXY: "true",
+    CORS_ORIGINS: "localhost:8081"
   };
   for (const [name, value] of Object.entries(bad)) {
     assert.throws(() => readConfig({ [name]: value }), new RegExp(`The setting ${name} is not valid`));

@@ -325,6 +325,18 @@ describe("paging and export", () => {
     assert.equal((await (await user.download(EXPORT_PATHS.hand)).text()).trim().split("\r\n").length, 600);
   });
 
+  test("a page of long records ends early, and the next one goes on from there", async () => {
+    const user = await proUser();
+    const long = Array.from({ length: 120 }, () =>
+      sampleEdit("session", { notes: "x".repeat(LIMITS.notesLength) })
+    );
+    const edits = [...long, sampleEdit("run")];
+    await user.push(edits);
+    const page = await user.succeed(ENDPOINTS.pull, { cursor: 0 });
+    assert.ok(page.more && page.edits.length < long.length);
+    assert.deepEqual((await user.pullAll()).edits, edits);
+  });
+
   test("the JSON export holds everything after a downgrade, and no secret", async () => {
     const user = await api.signUp();
     await user.deal();

@@ -190,6 +190,20 @@ describe("the hosted page", () => {
     assert.equal((await exchange(codeOf(onWeb), { redirectUri })).body.account.id, account.id);
   });
 
+  test("a listed redirect keeps its own query", async () => {
+    const listed = "https://app.example.com/auth?from=phone";
+    const { url } = await api.serve({ SIGN_IN_REDIRECTS: listed });
+    const response = await fetch(
+      `${url}${HOSTED_SIGN_IN_PATH}?${new URLSearchParams({ ...LINK, redirect_uri: listed })}`,
+      {
+        method: "POST",
+        redirect: "manual",
+        body: new URLSearchParams({ email: newEmail(), password: PASSWORD, intent: "signUp" })
+      }
+    );
+    assert.match(response.headers.get("location")!, /\/auth\?from=phone&code=/);
+  });
+
   test("a code needs its verifier and its redirect, and soon expires", async () => {
     assert.equal((await exchange(codeOf(await submit()), { codeVerifier: "another" })).status, 400);
     assert.equal((await exchange(codeOf(await submit()), { redirectUri: `${api.url}/auth` })).status, 400);
@@ -217,7 +231,7 @@ describe("the hosted page", () => {
   test("a fault shows beside its field, and what was typed stays text", async () => {
     const page = await (await submit({ email: '"><b>ana' })).text();
     assert.match(page, /id="email-fault" role="alert">Enter an email/);
-    assert.match(page, /value="&#34;&#62;&#60;b&#62;ana"/);
+    assert.match(page, /value="&quot;&gt;&lt;b&gt;ana"/);
     const wrong = await (await submit({ intent: "signIn" })).text();
     assert.match(wrong, /id="password-fault" role="alert">The email or password is wrong/);
     assert.ok(!wrong.includes(PASSWORD));

@@ -1,12 +1,14 @@
 import { execFile, execFileSync } from "node:child_process";
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
 import { mkdtemp, readdir, rm } from "node:fs/promises";
-import { type AddressInfo, createServer } from "node:net";
+import { createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
 const DEBIAN_VERSIONS = "/usr/lib/postgresql";
+const PATIENTLY = ["--wait", "--timeout=3600"];
 
 async function programFolder() {
   if (process.env.POSTGRES_BIN) return process.env.POSTGRES_BIN;
@@ -14,10 +16,15 @@ async function programFolder() {
   return path.join(DEBIAN_VERSIONS, String(Math.max(...versions)), "bin");
 }
 
-export async function freePort() {
-  const probe = createServer().listen(0, "127.0.0.1");
-  await once(probe, "listening");
-  const { port } = probe.address() as AddressInfo;
+/** Below the ports that the system hands out, so that no other test's connection takes it while it is not in use. */
+export async function freePort(): Promise<number> {
+  const port = randomInt(20_000, 32_000);
+  const probe = createServer().listen(port, "127.0.0.1");
+  try {
+    await once(probe, "listening");
+  } catch {
+    return freePort();
+  }
   await once(probe.close(), "close");
   return port;
 }
@@ -38,8 +45,8 @@ export async function startLocalPostgres() {
 
   // A time zone far from UTC shows up any SQL that leans on the server's.
   const options = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1 -c timezone=Pacific/Kiritimati`;
-  const start = () => run("pg_ctl", "start", "--wait", "-l", "log", "-o", options);
-  const halt = (mode: "fast" | "immediate") => run("pg_ctl", "stop", "--wait", "-m", mode);
+  const start = () => run("pg_ctl", "start", ...PATIENTLY, "-l", "log", "-o", options);
+  const halt = (mode: "fast" | "immediate") => run("pg_ctl", "stop", ...PATIENTLY, "-m", mode);
 
   await run("initdb", "-U", "trainer", "--auth=trust", "--encoding=UTF8", "--no-locale", "--no-sync");
   await start();

@@ -51,5 +51,5 @@ export async function spawnCommand([command, ...args]: string[], settings: Recor
     child.kill(signal);
     return (await closed)[0];
   }
-  return { url, stop, output: () => output };
+  return { url, stop, signal: (name: NodeJS.Signals) => child.kill(name), output: () => output };
 }

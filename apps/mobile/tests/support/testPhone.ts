@@ -41,7 +41,8 @@ export function testPhone(api: { url: string; time: { now: number } }, skewMs = 
   const send = requestSender("", async (path, init) => {
     if (faults.offline) throw new TypeError("Network request failed");
     calls.push(path);
-    const response = await fetch(api.url + path, init);
+    // Only the test decides that a call fails, and never a slow machine.
+    const response = await fetch(api.url + path, { ...init, signal: null });
     await faults.onReply(path);
     return response;
   });

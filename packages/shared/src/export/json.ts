@@ -1,7 +1,7 @@
 import { type Account, RECORD_KINDS, type RecordKind, type RecordOf } from "../schemas";
 
 /** Rises when a field of the JSON export changes its meaning or goes away. */
-export const EXPORT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 1;
 
 export const EXPORT_SECTIONS: Record<RecordKind, string> = {
   hand: "hands",

@@ -1,4 +1,4 @@
-import type { Account, Plan, RecordKind } from "../schemas";
+import type { Account, Plan, RecordKind, Usage } from "../schemas";
 
 const PRO_FEATURES = [
   "offlineTraining",
@@ -43,4 +43,12 @@ export function keptLimit(plan: Plan, kind: RecordKind): number | null {
 /** The plan in force at `now`, in milliseconds. */
 export function effectivePlan(account: Pick<Account, "plan" | "planExpiresAt">, now: number): Plan {
   return account.planExpiresAt !== null && Date.parse(account.planExpiresAt) > now ? account.plan : "Free";
+}
+
+export const utcDayOf = (time: number): string => new Date(time).toISOString().slice(0, "YYYY-MM-DD".length);
+
+/** The count of hands on the UTC day of `now`. */
+export function usageAt(plan: Plan, used: number, now: number): Usage {
+  const resetsAt = new Date(new Date(now).setUTCHours(24, 0, 0, 0)).toISOString();
+  return { utcDate: utcDayOf(now), used, limit: PLANS[plan].dailyHands, resetsAt };
 }

@@ -2,7 +2,7 @@ import type { Plan, RecordDraft, RecordKind, RecordOf, RecordStamp, RefusalCode 
 import { type Feature, keptLimit, planAllows } from "./plans";
 
 export type KeptRecord = Pick<RecordStamp, "id" | "createdAt">;
-export type PlanRefusal = Exclude<RefusalCode, "invalid_record">;
+type PlanRefusal = Exclude<RefusalCode, "invalid_record">;
 
 const KIND_FEATURES: Partial<Record<RecordKind, Feature>> = {
   scenario: "scenarios",

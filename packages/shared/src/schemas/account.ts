@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { emailSchema } from "./email";
 import { LIMITS } from "./limits";
 import { daySchema, idSchema, instantSchema } from "./values";
 
@@ -14,16 +15,12 @@ const planSchema = z.enum(PLAN_NAMES);
 const paidPlanSchema = planSchema.exclude(["Free"]);
 export type PaidPlan = z.infer<typeof paidPlanSchema>;
 
-// NFKC also reads the full-width letters and "＠" of a Chinese keyboard.
-const emailSchema = z
+// The same password can arrive composed differently from two keyboards.
+const passwordSchema = z
   .string("required")
   .normalize("NFKC")
-  .trim()
-  .toLowerCase()
-  .min(1, { error: "required", abort: true })
-  .max(LIMITS.emailLength, { error: "too_long", abort: true })
-  .regex(z.regexes.email, "email_invalid");
-const passwordSchema = z.string("required").min(1, "required").max(LIMITS.passwordLength, "too_long");
+  .min(1, "required")
+  .max(LIMITS.passwordLength, "too_long");
 const secretSchema = z.string().min(1).max(512);
 
 export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
@@ -57,7 +54,7 @@ export const formerAccountSchema = z.object({ userId: idSchema });
 /** Lost means neither kept nor deleted: the account was made after the backup that the server went back to. */
 export const formerAccountReplySchema = z.object({ isLost: z.boolean() });
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: idSchema,
   email: z.string(),
   locale: localeSchema,

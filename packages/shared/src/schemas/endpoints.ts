@@ -29,7 +29,7 @@ import { pullReplySchema, pullRequestSchema, pushReplySchema, pushRequestSchema 
 
 /** One JSON call, as both the server and the app know it. */
 export interface Endpoint {
-  method: "GET" | "POST" | "PATCH" | "DELETE";
+  method: "GET" | "POST" | "PATCH";
   path: string;
   /** Needs no bearer token. */
   open?: true;

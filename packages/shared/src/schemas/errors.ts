@@ -36,7 +36,7 @@ export const FIELD_CODES = [
   "place_beyond_field",
   "type_delete"
 ] as const;
-export type FieldCode = (typeof FIELD_CODES)[number];
+type FieldCode = (typeof FIELD_CODES)[number];
 
 export const fieldCodesSchema = z.record(z.string(), z.enum(FIELD_CODES));
 export type FieldCodes = z.infer<typeof fieldCodesSchema>;

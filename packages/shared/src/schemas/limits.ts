@@ -17,5 +17,6 @@ export const LIMITS = {
   entries: 999,
   editsPerPush: 200,
   pushBytes: 2_000_000,
-  recordsPerPull: 500
+  recordsPerPull: 500,
+  pullCharacters: 1_000_000
 } as const;

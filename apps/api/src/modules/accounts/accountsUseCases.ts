@@ -1,9 +1,10 @@
+import { usageAt, utcDayOf } from "@trainer/shared/rules";
 import type { Account, AccountStatus, ErrorCode } from "@trainer/shared/schemas";
 
-import { type Clock, isoTime, utcDayOf } from "../../lib/clock";
+import { type Clock, isoTime } from "../../lib/clock";
 import { RequestFailure } from "../../lib/failures";
 import type { AccountsRepository, StoredUser } from "./accountsRepository";
-import { accountAt, usageAt } from "./standing";
+import { accountAt } from "./standing";
 
 /** How the other modules reach an account. A token outlives its account, so each call starts with `require`. */
 export interface Accounts {

@@ -1,7 +1,7 @@
-import { PLANS, effectivePlan } from "@trainer/shared/rules";
-import type { Account, Locale, Plan, Usage } from "@trainer/shared/schemas";
+import { effectivePlan } from "@trainer/shared/rules";
+import type { Account, Locale } from "@trainer/shared/schemas";
 
-import { DAY, isoTime, utcDayOf } from "../../lib/clock";
+import { DAY, isoTime } from "../../lib/clock";
 import type { StoredUser } from "./accountsRepository";
 
 export const PLAN_PERIOD_DAYS = 30;
@@ -22,9 +22,4 @@ export function accountAt(user: StoredUser, now: number, localBilling: boolean):
     planRenews,
     createdAt: user.createdAt.toISOString()
   };
-}
-
-export function usageAt(plan: Plan, used: number, now: number): Usage {
-  const utcDate = utcDayOf(now);
-  return { utcDate, used, limit: PLANS[plan].dailyHands, resetsAt: isoTime(Date.parse(utcDate) + DAY) };
 }

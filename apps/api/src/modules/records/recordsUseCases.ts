@@ -85,7 +85,11 @@ export async function pullEdits(
   const checkpoint = await repository.lastCheckpoint(userId);
   if (checkpoint === undefined) throw await accounts.missing(userId);
 
-  const page = rows.slice(0, LIMITS.recordsPerPull);
+  // Long notes must not make a page that a poor connection can never finish.
+  let characters = 0;
+  const page = rows
+    .slice(0, LIMITS.recordsPerPull)
+    .filter(({ json }) => (characters += json.length) <= LIMITS.pullCharacters);
   const edits = page.map(({ kind, json }) => `{"kind":"${kind}","record":${json}}`);
   const otherFields = JSON.stringify({
     cursor: Number(page.at(-1)?.stamp ?? request.cursor),

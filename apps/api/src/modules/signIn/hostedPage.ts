@@ -1,4 +1,5 @@
 import type { Locale } from "@trainer/shared/schemas";
+import escapeHtml from "escape-html";
 
 import type { RequestFailure } from "../../lib/failures";
 import { HOSTED_TEXTS, type HostedTexts } from "./hostedTexts";
@@ -18,8 +19,6 @@ const STYLE = `
   button[value="signIn"] { min-height: 56px; margin-top: 24px; border: 0; background: var(--accent); color: #0f172a; }
   [role="alert"] { margin: 4px 0 0; color: var(--error); }
   footer { margin-top: 24px; color: var(--muted); font-size: 14px; }`;
-
-const escapeHtml = (text: string): string => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
 function page(locale: Locale, content: string): string {
   const { title, studyOnly } = HOSTED_TEXTS[locale];

@@ -110,10 +110,10 @@ export async function hostedRoutes(
       const { redirect_uri: redirectUri, code_challenge: challenge, state } = request.query;
       try {
         const code = await issueCode(dependencies, { userId: await userOf(request), challenge, redirectUri });
-        return reply.redirect(
-          `${redirectUri}?${new URLSearchParams({ code, ...(state && { state }) })}`,
-          303
-        );
+        const target = new URL(redirectUri);
+        target.searchParams.set("code", code);
+        if (state) target.searchParams.set("state", state);
+        return reply.redirect(target.href, 303);
       } catch (error) {
         if (!(error instanceof RequestFailure)) throw error;
         return sendPage(

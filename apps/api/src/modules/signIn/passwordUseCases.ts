@@ -7,9 +7,6 @@ import type { SignInDependencies } from "./signInDependencies";
 
 const THROTTLE_WINDOW = 15 * MINUTE;
 
-/** The same password can arrive composed differently from two keyboards. */
-const canonical = (password: string): string => password.normalize("NFKC");
-
 /** Returns the new user's id. */
 export async function openAccount(
   { repository, clock }: SignInDependencies,
@@ -17,7 +14,7 @@ export async function openAccount(
 ): Promise<string> {
   const userId = await repository.addUser({
     email: request.email,
-    passwordHash: await hash(canonical(request.password)),
+    passwordHash: await hash(request.password),
     locale: request.locale ?? "en",
     createdAt: new Date(clock())
   });
@@ -47,7 +44,7 @@ export async function checkPassword(
 
   await refuseIfThrottled();
   const user = await repository.findByEmail(email);
-  const matches = user !== null && (await verify(user.passwordHash, canonical(password)));
+  const matches = user !== null && (await verify(user.passwordHash, password));
   // Guesses sent together all pass the first check. Asking again keeps their results from the sender.
   const failures = await refuseIfThrottled();
   if (!matches) {

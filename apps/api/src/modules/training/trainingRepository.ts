@@ -1,4 +1,6 @@
-import { isoTime, utcDayOf } from "../../lib/clock";
+import { utcDayOf } from "@trainer/shared/rules";
+
+import { isoTime } from "../../lib/clock";
 import type { Database } from "../../lib/database";
 
 interface DealTerms {

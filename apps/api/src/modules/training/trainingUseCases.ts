@@ -1,9 +1,8 @@
-import { PLANS } from "@trainer/shared/rules";
+import { PLANS, usageAt } from "@trainer/shared/rules";
 import type { DealReply } from "@trainer/shared/schemas";
 
 import type { Clock } from "../../lib/clock";
 import type { Accounts } from "../accounts/accountsUseCases";
-import { usageAt } from "../accounts/standing";
 import type { TrainingRepository } from "./trainingRepository";
 
 interface TrainingDependencies {

@@ -1,4 +1,4 @@
-import { PLANS, effectivePlan } from "@trainer/shared/rules";
+import { PLANS, effectivePlan, usageAt } from "@trainer/shared/rules";
 import {
   type Account,
   type AccountStatus,
@@ -12,8 +12,6 @@ import { z } from "zod";
 
 import type { StoredValue, StoredValues } from "../../storage/storedValues";
 import { type Signal, createSignal } from "../../utilities/signal";
-
-const DAY_MS = 86_400_000;
 
 const knownAccountSchema = accountStatusSchema.omit({ serverTime: true }).extend({
   /** The server's clock less the device's. */
@@ -35,15 +33,11 @@ export interface AccountStanding {
 
 function standingAt({ account, usage, unsentLocale }: KnownAccount, now: number): AccountStanding {
   const plan = effectivePlan(account, now);
-  const newDay = {
-    utcDate: new Date(now).toISOString().slice(0, 10),
-    used: 0,
-    resetsAt: new Date((Math.floor(now / DAY_MS) + 1) * DAY_MS).toISOString()
-  };
   return {
     account: { ...account, locale: unsentLocale ?? account.locale },
     plan,
-    usage: { ...(now < Date.parse(usage.resetsAt) ? usage : newDay), limit: PLANS[plan].dailyHands }
+    usage:
+      now < Date.parse(usage.resetsAt) ? { ...usage, limit: PLANS[plan].dailyHands } : usageAt(plan, 0, now)
   };
 }
 
