@@ -2,11 +2,24 @@ import type { Figures } from "./figures";
 import { isOwnAction, neighbour, type Deed } from "./roles";
 import { isKind, type Token, type TokenOf } from "./tokens";
 
-/** Unknown words, and pieces of a hand that made none. A lone "A" is the article that opens a sentence. */
+/** Unknown words, and pieces of a hand or a figure that made none. A lone "A" is the article that opens a sentence. */
 export function strayWords(tokens: Token[], text: string): Token[] {
   return tokens.filter(
     (token) =>
-      isKind(token, "unknown", "suit", "card", "pair", "suited", "offsuit", "left") ||
+      isKind(
+        token,
+        "unknown",
+        "suit",
+        "card",
+        "pair",
+        "suited",
+        "offsuit",
+        "left",
+        "not",
+        "bigBlinds",
+        "times",
+        "half"
+      ) ||
       (isKind(token, "rank") && text.slice(token.start, token.end) !== "A")
   );
 }

@@ -1,6 +1,7 @@
+import { MAX_SEATS } from "@trainer/engine/betting";
 import { RANKS } from "@trainer/engine/cards";
 
-import { isKind, type Meaning, type Token } from "./tokens";
+import { isAnswer, isKind, isPassive, type Meaning, type Token } from "./tokens";
 
 /** Joins the tokens that start a list into one meaning, and says how many it used. */
 type Phrase = (tokens: Token[], before: Token | undefined) => [meaning: Meaning, used: number] | null;
@@ -18,16 +19,31 @@ const compoundNumber: Phrase = ([first, second, third]) => {
   return adds ? [{ kind: "number", value: first.value + next.value }, used] : null;
 };
 
+/** "Two limpers" and "三个人跟注", but not the size in "opens to 3, called by the button". */
+const countedCalls: Phrase = ([first, second, third], before) => {
+  const [action, used] = isKind(second, "players") ? [third, 3] : [second, 2];
+  if (!isKind(first, "number") || !isPassive(action)) return null;
+  if (used === 2 && isKind(before, "action", "to")) return null;
+  const isCount = Number.isInteger(first.value) && first.value >= 1 && first.value < MAX_SEATS;
+  return isCount ? [{ kind: "action", type: action.type, count: first.value }, used] : null;
+};
+
 const tableSize: Phrase = ([first, second, third]) => {
   if (isKind(first, "tableOf") && isKind(second, "number")) {
-    return [{ kind: "table", seats: second.value }, isKind(third, "seats") ? 3 : 2];
+    return [{ kind: "table", seats: second.value }, isKind(third, "seats", "players") ? 3 : 2];
   }
   // "40 players left" is the field, not the table.
   const isField = (count: number): boolean => count > 10;
-  if (isKind(first, "left") && isKind(second, "number") && !isField(second.value)) {
-    return [{ kind: "table", seats: second.value }, isKind(third, "seats") ? 3 : 2];
+  if (
+    isKind(first, "left") &&
+    isKind(second, "number") &&
+    !isField(second.value) &&
+    !isKind(third, "unknown")
+  ) {
+    return [{ kind: "table", seats: second.value }, isKind(third, "seats", "players") ? 3 : 2];
   }
-  if (!isKind(first, "number") || !isKind(second, "seats", "left") || isField(first.value)) return null;
+  if (!isKind(first, "number") || !isKind(second, "seats", "players", "left") || isField(first.value))
+    return null;
   return [{ kind: "table", seats: first.value }, isKind(third, "left") ? 3 : 2];
 };
 
@@ -88,7 +104,10 @@ const pocketPair: Phrase = ([first, second]) => {
 const twoRanks: Phrase = ([first, second, third]) => {
   const [high, low] = [rankIn(first), rankIn(second)];
   const isHand =
-    isKind(first, "rank") || isKind(second, "rank") || isKind(third, "suited", "offsuit", "suit");
+    isKind(first, "rank") ||
+    isKind(second, "rank") ||
+    isKind(third, "suited", "offsuit", "suit") ||
+    (high === "T" && low === "T");
   return high && low && isHand ? [{ kind: "hand", hand: high + low }, 2] : null;
 };
 
@@ -104,9 +123,18 @@ const suitedness: Phrase = ([first, second]) => {
 const TELLING = ["raise", "open", "threeBet", "shove", "call", "limp"];
 const doubleVerb: Phrase = ([first, second, third]) => {
   const [next, used] = isKind(second, "to") ? [third, 3] : [second, 2];
-  if (!isKind(first, "action") || !isKind(next, "action")) return null;
+  if (!isKind(first, "action") || !isKind(next, "action") || next.count) return null;
+  // "Calls all-in" is one action, and "calls a shove" two.
+  if (isAnswer(first) && used === 2 && next.start > first.end + 1) return null;
   const { type } = TELLING.indexOf(first.type) > TELLING.indexOf(next.type) ? first : next;
-  return [{ kind: "action", type, minimum: first.minimum ?? next.minimum }, used];
+  return [{ kind: "action", type, minimum: first.minimum ?? next.minimum, count: first.count }, used];
+};
+
+/** What is denied must not be read as stated: a seat that "does not open" has folded. */
+const denial: Phrase = ([first, second]) => {
+  if (!isKind(first, "not") || second === undefined || isKind(second, "stop", "and")) return null;
+  if (isKind(second, "action")) return [{ kind: "fold" }, 2];
+  return [{ kind: isKind(second, "suited") ? "offsuit" : "unknown" }, 2];
 };
 
 function joinAll(tokens: Token[], phrase: Phrase): Token[] {
@@ -127,9 +155,9 @@ function joinAll(tokens: Token[], phrase: Phrase): Token[] {
 /** Joins words into figures, table sizes, hands and actions, and drops the words that only fill a sentence. */
 export function joinPhrases(tokens: Token[]): Token[] {
   // These need their words side by side: "99 in the big blind" is no stack.
-  const figures = [compoundNumber, tableSize, amount].reduce(joinAll, tokens);
+  const figures = [compoundNumber, countedCalls, tableSize, amount].reduce(joinAll, tokens);
   const telling = figures.filter(({ kind }) => kind !== "filler");
-  return [card, twoCards, seatAgainstSeat, pocketPair, twoRanks, suitedness, doubleVerb].reduce(
+  return [doubleVerb, denial, card, twoCards, seatAgainstSeat, pocketPair, twoRanks, suitedness].reduce(
     joinAll,
     telling
   );

@@ -1,16 +1,18 @@
-import type { Position } from "@trainer/engine/betting";
+import { POSITIONS, type Position } from "@trainer/engine/betting";
 import type { LineAction } from "@trainer/engine/scenarios";
 
 import type { Figures } from "./figures";
 import type { Deed } from "./roles";
-import { isKind } from "./tokens";
-
-const isAnswer = ({ action }: Deed): boolean => action.type === "call" || action.type === "threeBet";
+import { isAnswer, isKind } from "./tokens";
 
 /** "CO calls UTG's open" tells the answer first. Any other order is kept, for the validator to judge. */
 export function inOrderOfPlay(deeds: Deed[]): Deed[] {
-  const opening = deeds.find((deed) => !isAnswer(deed));
-  const isToldBackwards = opening !== undefined && opening !== deeds[0] && opening.action.type === "open";
+  const opening = deeds.find(({ action }) => !isAnswer(action));
+  if (opening === undefined || opening === deeds[0]) return deeds;
+  const [opener, first] = [opening.actor, deeds[0].actor];
+  const actsEarlier =
+    opener && first && POSITIONS.indexOf(opener.position) < POSITIONS.indexOf(first.position);
+  const isToldBackwards = opening.action.type === "open" || actsEarlier;
   return isToldBackwards ? [opening, ...deeds.filter((deed) => deed !== opening)] : deeds;
 }
 

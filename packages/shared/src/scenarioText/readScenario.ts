@@ -1,4 +1,3 @@
-import { classIndex, className } from "@trainer/engine/cards";
 import {
   DEFAULT_STACK_BB,
   defaultScenario,
@@ -10,11 +9,13 @@ import {
 
 import { ASSUMPTIONS, LIMITS, type Locale } from "../schemas";
 import { placeFigures } from "./figures";
+import { withImpliedWords } from "./impliedWords";
 import { idleWords, spell, strayWords } from "./leftovers";
 import { joinPhrases } from "./phrases";
+import { handName, isOthersHand, lacksSuits } from "./readHand";
 import { inOrderOfPlay, readLine } from "./readLine";
-import { impliedOpen, readStage, seatAt, seatDeeds } from "./readTable";
-import { findDeeds, findHero } from "./roles";
+import { clashingStages, impliedOpen, readStage, seatAt, seatDeeds } from "./readTable";
+import { findDeeds, findHero, heroOfBlindBattle } from "./roles";
 import { tidy, tokenize } from "./tokenize";
 import { isKind } from "./tokens";
 
@@ -33,14 +34,15 @@ export interface ScenarioReading {
 export function readScenario(request: string, language: Locale): ScenarioReading {
   if (request.length > LIMITS.scenarioTextLength) throw new RangeError("The request is too long");
   const text = tidy(request);
-  const tokens = joinPhrases(tokenize(text, language));
+  const tokens = withImpliedWords(joinPhrases(tokenize(text, language)), text);
   const strays = strayWords(tokens, text);
-  const hero = findHero(tokens);
+  const hero = findHero(tokens) ?? heroOfBlindBattle(tokens);
   if (!hero)
     return { scenario: null, assumed: [], unplaced: spell(strays, text), faults: [{ code: "noHero" }] };
 
   const [table, ...otherTables] = tokens.filter((token) => isKind(token, "table"));
-  const [hand, ...otherHands] = tokens.filter((token) => isKind(token, "hand"));
+  const hands = tokens.filter((token) => isKind(token, "hand"));
+  const hand = hands.find((token) => !isOthersHand(tokens, token, hero.position));
   const stage = readStage(tokens, table?.seats);
   const { tableMax } = defaultScenario({
     heroPosition: hero.position,
@@ -64,9 +66,7 @@ export function readScenario(request: string, language: Locale): ScenarioReading
     return shove?.sizeBb ?? (token && stacks.get(token.position)) ?? stacks.get("villains");
   });
 
-  const ranks = hand?.hand ?? pair ?? null;
-  const lacksSuits = ranks !== null && ranks.length === 2 && ranks[0] !== ranks[1];
-  const handClass = classIndex(lacksSuits ? `${ranks}o` : (ranks ?? ""));
+  const heroHand = hand?.hand ?? pair;
   const scenario = defaultScenario({
     tableMax,
     heroPosition,
@@ -78,7 +78,7 @@ export function readScenario(request: string, language: Locale): ScenarioReading
         : action
     ),
     stage,
-    hand: handClass >= 0 ? className(handClass) : ranks
+    hand: heroHand ? handName(heroHand) : null
   });
 
   const assumptions: Record<Assumption, boolean> = {
@@ -86,15 +86,19 @@ export function readScenario(request: string, language: Locale): ScenarioReading
     stage: !stage || tokens.some((token) => isKind(token, "stage") && token.stage === "manoAMano"),
     heroStack: !stacks.has("hero"),
     villainStacks: statedStacks.includes(undefined),
-    seat: named.some(({ vague }) => vague) || deeds.some(({ actor }) => !actor),
+    seat: [hero, ...named].some(({ vague }) => vague) || deeds.some(({ actor }) => !actor),
     action: deeds.length > told.length,
     raiseSize: actionLine.some(
       ({ type, sizeBb }) => sizeBb === null && (type === "open" || type === "threeBet")
     ),
-    offsuit: lacksSuits,
-    randomHand: ranks === null
+    offsuit: lacksSuits(heroHand ?? ""),
+    randomHand: !heroHand
   };
-  const conflicting = [...otherTables.filter(({ seats }) => seats !== tableMax), ...otherHands];
+  const conflicting = [
+    ...otherTables.filter(({ seats }) => seats !== tableMax),
+    ...hands.filter((token) => token !== hand),
+    ...clashingStages(tokens, stage)
+  ];
   return {
     scenario,
     assumed: ASSUMPTIONS.filter((assumption) => assumptions[assumption]),

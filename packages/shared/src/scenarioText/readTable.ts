@@ -23,6 +23,22 @@ export function readStage(tokens: Token[], seats: number | undefined): Stage | u
   return [...STAGES].reverse().find((stage) => stages.includes(stage));
 }
 
+/** Stages that can be true together. */
+const PHASES: Stage[][] = [
+  ["LateReg"],
+  ["Middle"],
+  ["Bubble", "HandForHand"],
+  ["ITM", "FinalTable", "HeadsUp"]
+];
+
+/** The words for stages that the chosen one rules out. */
+export function clashingStages(tokens: Token[], chosen: Stage | undefined): Token[] {
+  const phase = PHASES.find((stages) => stages.some((stage) => stage === chosen)) ?? [];
+  return tokens.filter(
+    (token) => isKind(token, "stage") && token.stage !== "manoAMano" && !phase.includes(token.stage)
+  );
+}
+
 /** What the seat is called at a table of this size: the lojack is first at six, and the button is a blind at two. */
 export function seatAt({ position, vague }: TokenOf<"position">, tableMax: number): Position {
   const seated = positionsFor(tableMax);

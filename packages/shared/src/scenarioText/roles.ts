@@ -1,6 +1,6 @@
 import { POSITIONS } from "@trainer/engine/betting";
 
-import { isKind, type Token, type TokenOf } from "./tokens";
+import { isAnswer, isKind, isPassive, type Token, type TokenOf } from "./tokens";
 
 type PositionToken = TokenOf<"position">;
 
@@ -29,19 +29,28 @@ export function neighbour(tokens: Token[], from: Token, step: -1 | 1): Token | u
   return side.find((token) => isKind(token, ...ROLE_WORDS));
 }
 
+/** Whether a verb answers the seat and action that come next, as in "calls the cutoff's shove" or "jam vs CO open". */
+function answersNextSeat(tokens: Token[], verb: Token | undefined): boolean {
+  if (!isKind(verb, "action")) return false;
+  const next = neighbour(tokens, verb, 1);
+  if (isKind(next, "versus")) return isKind(neighbour(tokens, next, 1), "position");
+  return isAnswer(verb) && isKind(next, "position") && isKind(neighbour(tokens, next, 1), "action");
+}
+
 /** How strongly the words around a position say that it is the hero's. */
 function heroScore(tokens: Token[], position: PositionToken): number {
   const before = neighbour(tokens, position, -1);
   const after = neighbour(tokens, position, 1);
   const beforeThat = before && neighbour(tokens, before, -1);
   // In "I shove from the button" and "I face an open from UTG" only the first action is the hero's.
-  const followsOwnVerb = isKind(before, "action", "defend") && isKind(beforeThat, "hero");
+  const followsOwnVerb =
+    isKind(before, "action", "defend") && isKind(beforeThat, "hero") && !answersNextSeat(tokens, before);
   const clues: [boolean, number][] = [
     [isKind(before, "hero") || followsOwnVerb, 6],
     [isKind(before, "defend") || isKind(after, "defend"), 3],
     [isKind(after, "hero"), isKind(before, "action", "versus") ? 1 : 3],
     [isKind(after, "versus"), 2],
-    [isKind(after, "action", "fold"), -3],
+    [isKind(after, "action", "fold") && !answersNextSeat(tokens, after), -3],
     [isKind(before, "action") && !followsOwnVerb, -1],
     [isKind(before, "versus"), -3],
     [isKind(before, "villain"), -6]
@@ -60,14 +69,22 @@ export function findHero(tokens: Token[]): PositionToken | undefined {
   return best && (best.score >= 0 || isSpare) ? best.token : undefined;
 }
 
+/** "Blind versus blind" names no seat: the hero is the big blind once someone has acted. */
+export function heroOfBlindBattle(tokens: Token[]): PositionToken | undefined {
+  const battle = tokens.find((token) => isKind(token, "blindBattle"));
+  const hasAction = tokens.some((token) => isKind(token, "action") && !isOwnAction(tokens, token));
+  return battle && { ...battle, kind: "position", position: hasAction ? "BB" : "SB", vague: true };
+}
+
 /** "Should I shove?" and "call or fold?" ask about the hero's choice, and are no part of the line. */
 export function isOwnAction(tokens: Token[], action: Token, hero?: PositionToken): boolean {
   const before = neighbour(tokens, action, -1);
   const after = neighbour(tokens, action, 1);
+  if (isKind(action, "action") && action.count) return false;
   const isOthersVerb = isKind(after, "position") && after.position !== hero?.position && hero !== undefined;
   const followsHero = isKind(before, "hero") || (hero !== undefined && before === hero);
   return (
-    (followsHero && !isOthersVerb) ||
+    (followsHero && (!isOthersVerb || answersNextSeat(tokens, action))) ||
     (isKind(before, "fold") && !isKind(after, "position")) ||
     isKind(after, "fold")
   );
@@ -86,6 +103,7 @@ export function findDeeds(tokens: Token[], hero: PositionToken): Deed[] {
   return tokens.flatMap((action, index): Deed[] => {
     if (isKind(action, "fold")) take(neighbour(tokens, action, -1));
     if (!isKind(action, "action") || isOwnAction(tokens, action, hero)) return [];
+    if (action.count) return Array.from({ length: action.count }, () => ({ action, actor: undefined }));
     const earlier = tokens.slice(0, index).reverse();
     const actor =
       take(neighbour(tokens, action, -1)) ??
@@ -94,7 +112,7 @@ export function findDeeds(tokens: Token[], hero: PositionToken): Deed[] {
 
     // "UTG and LJ limp": seats listed with the actor share a limp or a call.
     const deeds = [{ action, actor }];
-    for (let listed = actor; listed && (action.type === "limp" || action.type === "call");) {
+    for (let listed = actor; listed && isPassive(action);) {
       const link = neighbour(tokens, listed, -1);
       const other = link && isKind(link, "and", "stop") ? neighbour(tokens, link, -1) : undefined;
       listed = isIdle(other) ? take(other) : undefined;

@@ -1,7 +1,7 @@
 import { LIMITS, type Locale } from "../schemas";
 import { CHINESE_NUMERAL, readChineseNumeral } from "./numerals";
 import type { Meaning, Token } from "./tokens";
-import { CHINESE } from "./vocabulary/chinese";
+import { CHINESE, simplified } from "./vocabulary/chinese";
 import { ENGLISH } from "./vocabulary/english";
 import { wordsOf } from "./vocabulary/lexicon";
 import { SPANISH } from "./vocabulary/spanish";
@@ -14,6 +14,10 @@ const SUIT = "([shdc♠♥♦♣])";
 const SUIT_LETTERS: Record<string, string> = { "♠": "s", "♥": "h", "♦": "d", "♣": "c" };
 /** Words that are spelt like two ranks, and are ranks only in capitals. */
 const LOOKALIKES = ["at", "ta", "ja"];
+
+const SEAT = "utg|lj|hj|mp|co|btn|bu|sb|bb";
+const GLUED_SEATS = new RegExp(`(?<![a-z])(${SEAT})(vs?)(${SEAT})`, "gi");
+const GLUED_VERB = new RegExp(`(?<![a-z])(${SEAT})(?=open|raise|limp|call|jam|shove|push|all-?in)`, "gi");
 
 const sticky = (pattern: string): RegExp => new RegExp(pattern, "y");
 const rankOf = (text: string): string => (text === "10" ? "T" : text.toUpperCase());
@@ -43,6 +47,11 @@ const NOTATION: Rule[] = [
     ([letter], typed) => (typed === "a" ? null : { kind: "rank", rank: rankOf(letter) })
   ],
   [sticky("a(?=[\\u4e00-\\u9fff;]|$)"), () => ({ kind: "rank", rank: "A" })],
+  // Thousands are chips, which say nothing without the blinds.
+  [
+    sticky("\\d\\d+(\\.\\d+)?k(?![a-z])|[\\d.一二两三四五六七八九十]+[万千][\\d一二两三四五六七八九千百]*"),
+    () => ({ kind: "unknown" })
+  ],
   // A comma is a decimal mark only where it cannot be parting two items, as it does in "77,22bb".
   [
     sticky("[0-4],\\d\\d(?!\\d)|\\d+(\\.\\d+|,\\d(?!\\d| ?-?(max|handed|人)))?"),
@@ -77,7 +86,7 @@ function compile(language: Locale): Rule[] {
 
 const rulesByLanguage = new Map<Locale, Rule[]>();
 
-/** The request with one spelling for widths, accents and quotes. Tokens' places refer to this text. */
+/** The request with one spelling for widths, quotes and spaces. Tokens' places refer to this text. */
 export function tidy(request: string): string {
   return request
     .replace(/，/g, ";")
@@ -86,6 +95,8 @@ export function tidy(request: string): string {
     .replace(/[‘’´`]/g, "'")
     .replace(/[‐-―]/g, "-")
     .replace(/[\ufe0f\u200b-\u200d\ufeff]/g, "")
+    .replace(GLUED_SEATS, "$1 $2 $3")
+    .replace(GLUED_VERB, "$1 ")
     .replace(/[^\S\n]+/g, " ");
 }
 
@@ -95,7 +106,7 @@ const plainLetter = (letter: string): string => letter.normalize("NFD")[0].toLow
 export function tokenize(text: string, language: Locale): Token[] {
   const rules = rulesByLanguage.get(language) ?? compile(language);
   rulesByLanguage.set(language, rules);
-  const plain = text.replace(/[A-ZÀ-ÿ]/g, plainLetter);
+  const plain = text.replace(/[A-ZÀ-ÿ]/g, plainLetter).replace(/[\u4e00-\u9fff]/g, simplified);
   const tokens: Token[] = [];
 
   for (let start = 0; start < plain.length;) {

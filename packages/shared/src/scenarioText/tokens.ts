@@ -17,12 +17,15 @@ export type Marker =
   | "times"
   | "half"
   | "seats"
+  | "players"
   | "tableOf"
   | "left"
   | "pair"
   | "suited"
   | "offsuit"
   | "fold"
+  | "not"
+  | "blindBattle"
   | "filler"
   | "unknown";
 
@@ -30,7 +33,8 @@ export type Meaning =
   | { kind: Marker }
   /** `vague` is for words such as "early position", which could be several seats. */
   | { kind: "position"; position: Position; vague?: boolean }
-  | { kind: "action"; type: LineAction["type"] | "raise"; minimum?: boolean }
+  /** `count` is for "two limpers". */
+  | { kind: "action"; type: LineAction["type"] | "raise"; minimum?: boolean; count?: number }
   /** "mano a mano" is hand-for-hand in Spain and heads-up elsewhere. */
   | { kind: "stage"; stage: Stage | "manoAMano" }
   | { kind: "number"; value: number }
@@ -50,3 +54,12 @@ export const isKind = <Kind extends Token["kind"]>(
   token: Token | undefined,
   ...kinds: Kind[]
 ): token is TokenOf<Kind> => kinds.some((kind) => kind === token?.kind);
+
+export const isPassive = (token: Token | undefined): token is TokenOf<"action"> & { type: "limp" | "call" } =>
+  isKind(token, "action") && (token.type === "limp" || token.type === "call");
+
+/** Only a raise can be answered so. */
+export const isAnswer = (
+  token: Token | undefined
+): token is TokenOf<"action"> & { type: "call" | "threeBet" } =>
+  isKind(token, "action") && (token.type === "call" || token.type === "threeBet");

@@ -29,6 +29,17 @@ const REQUESTS = {
       "9 Middle SB 60 any, CO open 2.5, BTN threeBet 7.5",
     "BTN 15bb first in, stone bubble, 8-max": "8 Bubble BTN 15 any",
     "I hold the ace of clubs and ten of clubs in the hijack, 30 big blinds deep": "9 Middle HJ 30 AcTc",
+    "BBvsBTN 20bb": "9 Middle BB 20 any, BTN open",
+    "sb vs bb 10bb, im the sb": "9 Middle SB 10 any",
+    "queens in the bb vs hj jam 20bb": "9 Middle BB 20 QQ, HJ shove 20",
+    "utg 2x, I'm bb w/ 20": "9 Middle BB 20 any, UTG open 2",
+    "UTG (40bb) opens, hero BTN (15bb)": "9 Middle BTN 15 any, UTG open",
+    "squeeze spot: CO opens, BTN flats, me in SB 28bb": "9 Middle SB 28 any, CO open, BTN call",
+    "blind vs blind, sb limps, 16bb": "9 Middle BB 16 any, SB limp",
+    "I'm on the button with 2 limpers, 20bb": "9 Middle BTN 20 any, HJ limp, CO limp",
+    "CO doesn't open, I'm btn 20bb, AK not suited": "9 Middle BTN 20 AKo",
+    "no one has opened, CO 12bb": "9 Middle CO 12 any",
+    "hj calls a shove from utg, I'm in the bb with 15bb": "9 Middle BB 15 any, UTG shove, HJ call",
     "BB vs BTN open 18bb": "9 Middle BB 18 any, BTN open"
   },
   "zh-Hans": {
@@ -36,6 +47,10 @@ const REQUESTS = {
     "快进钱圈了，庄位allin，我大盲一对8，后手12bb": "9 Bubble BB 12 88, BTN shove",
     "大盲位面对按钮位2。5倍开池，有效筹码30bb": "9 Middle BB 30 any, BTN open 2.5",
     "我在ＣＯ，AK不同花，２０ＢＢ，前面没人入池": "9 Middle CO 20 AKo",
+    "按鈕位全下，我在大盲，決賽桌，15個大盲": "9 FinalTable BB 15 any, BTN shove",
+    "HJ开池两家跟注，我大盲25bb": "9 Middle BB 25 any, HJ open, BTN call, SB call",
+    "枪口加2倍，我大盲30bb": "9 Middle BB 30 any, UTG open 2",
+    大盲vs小盲推10bb: "9 Middle BB 10 any, SB shove 10",
     "泡沫期小盲对大盲，八个大盲": "9 Bubble SB 8 any",
     "我在HJ拿黑桃Q梅花10，手里33个大盲": "9 Middle HJ 33 QsTc"
   },
@@ -45,6 +60,9 @@ const REQUESTS = {
     "mano a mano, el botón abre, estoy en la BB con 20bb": "2 HeadsUp BB 20 any, SB open",
     "Mano a mano, CO va all-in con 9bb, estoy en la ciega chica con 66": "9 HandForHand SB 25 66, CO shove 9",
     "Mesa de 9,25bb, estoy en BTN ante una subida de UTG a 3bb": "9 Middle BTN 25 any, UTG open 3",
+    "guerra de ciegas, la chica completa, 14bb": "9 Middle BB 14 any, SB limp",
+    "btn minraisea, yo en la grande con 19 y 10 10": "9 Middle BB 19 TT, BTN open 2",
+    "el botón no va, la chica sube, yo grande 30bb": "9 Middle BB 30 any, SB open",
     "fase media, el CO hace un open a 2,25x, yo en SB con QQ": "9 Middle SB 25 QQ, CO open 2.25",
     "Estoy en el hijack con as-rey de distinto palo y 40 ciegas, nadie ha abierto": "9 Middle HJ 40 AKo"
   }
@@ -57,6 +75,25 @@ for (const [language, requests] of Object.entries(REQUESTS)) {
       assert.deepEqual([outline(scenario), unplaced, faults], [expected, [], []]);
     });
   }
+}
+
+for (const [language, request, expected, words] of [
+  ["en", "not on the bubble, CO 20bb", "9 Middle CO 20 any", "not on the bubble"],
+  ["zh-Hans", "不是泡沫期，按钮20bb", "9 Middle BTN 20 any", "不是泡沫期"],
+  ["en", "late reg, bubble, CO 30bb", "9 Bubble CO 30 any", "late reg"],
+  ["en", "btn 20bb, villain has AK", "9 Middle BTN 20 any", "AK"],
+  ["es", "el CO va all in con 99, yo BB 10bb", "9 Middle BB 10 any, CO shove", "99"],
+  ["es", "botón 20bb, quedan 2 por hablar", "9 Middle BTN 20 any", "quedan 2 por hablar"],
+  ["zh-Hans", "按钮1万5筹码", "9 Middle BTN 25 any", "1万5"],
+  ["en", "big stack shoves from the CO, I'm BB 12bb", "9 Middle BB 12 any, CO shove", "big"],
+  ["en", "should i call a co jam with A9o in the bb? 13bb eff", "9 Middle BB 13 A9o, CO shove", "call"],
+  ["en", "btn 3bet vs hj open 50bb", "9 Middle BTN 50 any, HJ open", "3bet"],
+  ["es", "pagar un push del botón desde la ciega grande con 12bb", "9 Middle BB 12 any, BTN shove", "pagar"]
+]) {
+  test(`leaves out and names "${words}" in: ${request}`, () => {
+    const { scenario, unplaced } = readScenario(request, language);
+    assert.deepEqual([outline(scenario), unplaced], [expected, [words]]);
+  });
 }
 
 test("each opponent keeps the stack that it was given", () => {

@@ -1,36 +1,40 @@
 import { counting, type Lexicon } from "./lexicon";
 
+/** "UTG 2" is a seat, and "UTG 2x" a raise. */
+const NO_SIZE = "(?!\\d|([.,]\\d)? (bb|x))";
 const MONEY = "(the )?(money|cash|itm)";
+/** In "a squeeze spot" the action is the hero's own to choose. */
+export const SPOT_NAME = "squeeze|re (shove|jam|steal)|3 bet|steal|shove|jam|push|open|rfi";
 
 /** It also holds the abbreviations and loan words that players type in every language. */
 export const ENGLISH: Lexicon = {
   positions: {
     UTG: "utg|under the gun",
-    UTG1: "(utg|under the gun) (\\+|plus)? (1|one)(?![\\d]|[.,]\\d ?bb| ?bb)",
-    UTG2: "(utg|under the gun) (\\+|plus)? (2|two)(?![\\d]|[.,]\\d ?bb| ?bb)",
+    UTG1: `(utg|under the gun) (\\+|plus)? (1|one)${NO_SIZE}`,
+    UTG2: `(utg|under the gun) (\\+|plus)? (2|two)${NO_SIZE}`,
     LJ: "lj|low? jack",
     HJ: "hj|hi(gh)? jack",
     CO: "co|cut off",
     BTN: "btn|bu|bt|otb|button|dealer( button)?",
-    SB: "sb|small blind|small",
-    BB: "bb|big blind|big"
+    SB: "sb|small blind|small(?! (stack|raise|open|pair|pocket|ace))",
+    BB: "bb|big blind|big(?! (stack|raise|open|pair|pocket|ace))"
   },
   vaguePositions: { UTG: "ep|early position", HJ: "mp|mid(dle)? position", CO: "lp|late position" },
   actions: {
     open: "open(s|ed|ing|er)?|rfi|steal(s|ing)?",
     raise: "rais(es?|ed|er|ing)|makes it|iso(s|lates?)?|bets",
     limp: "(over )?limp(s|ed|ing|ers?)?|complet(es?|ed)",
-    call: "(cold |over |flat )?call(s|ed|ing|er)?|flat(s|ted|ting)?",
+    call: "(cold |over |flat )?call(s|ed|ing|ers?)?|flat(s|ted|ting)?",
     threeBet: "(3|three|4|four) ?b(et)?(s|ting)?|re rais(es?|ed|ing)|squeez(es?|ed|ing)",
     shove: "(re )?(shov(es?|ed|ing)|jam(s|med|ming)?)|push(es|ed|ing)?|rips( it)?|all in|moves in"
   },
-  minimumRaise: "min(i|imum)? (rais(es?|ed|ing)|open(s|ed)?|clicks?)|mins",
+  minimumRaise: "min(i|imum)? (rais(es?|ed|ing)|open(s|ed)?|clicks?)|mins|minr(s|aises?)?",
   stages: {
     LateReg: "late reg(istration)?|early (stages?|levels?|game|on)|first levels?",
     Middle: "mid(dle)? (stages?|game|levels?|(of the )?tournament)",
     Bubble: `(stone |money |soft |hard )?bubble|(near|close to|approaching|short of|not yet in) ${MONEY}`,
     HandForHand: "hand (for|4|by) hand|h4h|hfh",
-    ITM: `itm|in ${MONEY}|(final table|ft) bubble|after the bubble|post bubble|bubble (has |just )?burst|cashed`,
+    ITM: `itm|in ${MONEY}|(final table|ft) bubble|bubble of (the )?(final table|ft)|after the bubble|post bubble|bubble (has |just )?burst|cashed`,
     FinalTable: "final table|ft",
     HeadsUp: "heads? up|hu"
   },
@@ -52,30 +56,38 @@ export const ENGLISH: Lexicon = {
   suits: { s: "spades?|♠", h: "hearts?|♥", d: "diamonds?|♦", c: "clubs?|♣" },
   markers: {
     hero: "i('?m|'ve|'d)?|me|my(self)?|hero('s)?|we('re)?|us|our|you('re|r)?",
-    villain: "(villains?|opponents?)('s)?|he|she|they|some(one|body)|every(one|body)( else)?|others|the rest",
+    villain:
+      "(villains?|opponents?)('s)?|he|she|they|some(one|body)|every(one|body)( else)?|others|the rest|average|avg",
     versus: "vs\\.?|v|versus|against|fac(ing|es?)|after|behind|over",
     defend: "defen(d|ds|ding|se|ce)",
-    with: "with|w/|has|have|having|got|hold(s|ing)?|dealt",
+    with: "with|w/?|has|have|having|got|hold(s|ing)?|dealt",
     stack: "stacks?|deep",
     effective: "effective|eff|each",
     to: "to|for",
     and: "and|&|then|but|while|when|so",
-    stop: "[,;:.!?¿¡()\\n]",
+    stop: "[,;:.!?¿¡\\n]",
     bigBlinds: "bbs|bigs|big blinds|blinds",
     times: "x|×|times",
     half: "and a half",
-    seats: "max|handed|players?|seats?|seater|man|way",
+    seats: "max|handed|seats?|seater|man",
+    players: "players?|people|guys?",
     tableOf: "table (of|for|with)",
     left: "left|remain(ing)?",
     pair: "pockets?( pair)?|pair",
     suited: "suited",
     offsuit: "off( suit(ed)?)?|unsuited",
     fold: "fold(s|ed|ing)?",
-    filler: `a|an|the|in|on|at|of|from|into|is|am|are|was|be|it|it's|'s|as|also|too|only|just|now|already|there|
+    not: "not?|no one|nobody|never|without|(do|does|did|is|are|has)n'?t",
+    blindBattle: "bvb|blind (vs?\\.?|versus|on) blind|blind battle|battle of the blinds",
+    // These would otherwise be misread as a table size or a stage.
+    unknown:
+      "(players? |people )?((left |yet |still )?to act|left behind)|(players?|people) (behind|in the pot)|(before (the )?|pre )bubble",
+    filler: `[()[\\]]|who|gets|(${SPOT_NAME}) (spots?|drills?|scenarios?|ranges?|practice)|(push|shove|jam)(/| or | )fold|first to act|a|an|the|in|on|at|of|from|into|is|am|are|was|be|it|it's|'s|as|also|too|only|just|now|already|there|
       this|that|what|how|should|do|does|can|would|like|want|please|let's|give|make|create|generate|set up|
       drill|practi[cs]e|train(ing)?|study|play(ing)?|spots?|scenario|situation|hands?|cards|table|tournament|mtt|
       stage|position|seat(ed)?|sit(s|ting)?|pre( flop)?|action|title|win|turbo|about|around|during|goes|went|
       moves|comes|or|if|before|acts?|turn|first|next|pot|icm|short|random|any two|
-      (every(one|body) (else )?|all )fold(s|ed)?|fold(s|ed)? (a?round|to)|unopened`
+      (every(one|body) (else )?|all )fold(s|ed)?|fold(s|ed)? (a?round|to)|unopened|
+      (no one|nobody) (has )?(open(s|ed)|rais(es|ed)|enter(s|ed))|no limit|nlhe?|hold'?em`
   }
 };

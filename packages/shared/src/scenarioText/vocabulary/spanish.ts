@@ -1,7 +1,9 @@
+import { SPOT_NAME } from "./english";
 import { counting, type Lexicon } from "./lexicon";
 
 const MONEY = "(los |el )?(premios|dinero|cobros|itm)";
 const ENDINGS = "(a|an|o|ar|ado|ando)";
+const NO_NOUN_BEFORE = "(?<!(pila|stack|subida|apuesta|par|pareja) )";
 const FOLDS = `(se (han )?(retira|tira)(n|ron|do)?|folde${ENDINGS}|no van?|pasan)`;
 
 export const SPANISH: Lexicon = {
@@ -9,9 +11,10 @@ export const SPANISH: Lexicon = {
     UTG: "bajo la pistola|primera posicion",
     UTG1: "utg mas (1|uno)",
     UTG2: "utg mas (2|dos)",
+    CO: "corte",
     BTN: "boton|repartidor",
-    SB: "(ciega )?(pequena|chica)",
-    BB: "ciega grande|grande"
+    SB: `${NO_NOUN_BEFORE}(ciega )?(peque(na)?|chica)|cp`,
+    BB: `ciega grande|${NO_NOUN_BEFORE}grande|cg`
   },
   vaguePositions: {
     UTG: "posicion (temprana|inicial)|primeras posiciones",
@@ -19,19 +22,19 @@ export const SPANISH: Lexicon = {
     CO: "posicion (tardia|final)"
   },
   actions: {
-    open: `abr(e|o|ir|io|iendo)|abierto|apertura|opene${ENDINGS}|rob${ENDINGS}`,
-    raise: `sub(e|o|ir|io|ido|ida|iendo)|raise${ENDINGS}|aument${ENDINGS}|apuesta`,
+    open: `abr(e|ir|io|iendo)|abierto|apertura|opene${ENDINGS}|rob${ENDINGS}`,
+    raise: `(me )?sub(e|ir|io|ido|ida|iendo)|raise${ENDINGS}|aument${ENDINGS}|apuesta`,
     limp: `limpe${ENDINGS}|complet${ENDINGS}`,
     call: `(pag|igual|calle|flate)${ENDINGS}|ve( la apuesta)?`,
-    threeBet: `re sub(e|o|ir|io|ida)|(3|tri|tre) ?bete${ENDINGS}`,
-    shove: `(pushe|shove|empuj|envid)${ENDINGS}|(va|voy|ir|apuesta) (con )?todo|(mete|echa|juega) (el resto|todo)`
+    threeBet: `(me )?re sub(e|ir|io|ida)|(me )?(3|tri|tre) ?bete${ENDINGS}`,
+    shove: `(me )?(pushe|shove|jame|empuj|envid|reste)${ENDINGS}|(me )?(va|voy|ir|apuesta) (con )?todo|(me )?(mete|echa|juega|tira)n? (el resto|todo|all in)`
   },
-  minimumRaise: "(subida|apertura) minima|(sube|abre) (al|lo|el) minimo|mini subida",
+  minimumRaise: `(subida|apertura) minima|(sube|abre) (al|lo|el) minimo|mini subida|mini? raise${ENDINGS}`,
   stages: {
     LateReg:
       "(registro|inscripcion) tardi[oa]|primeros niveles|fase (inicial|temprana)|(inicio|principio) del torneo",
     Middle: "(fase|etapa) (media|intermedia)|mitad del? torneo",
-    Bubble: `burbuja( de ${MONEY})?|(cerca|a las puertas) del? ${MONEY}`,
+    Bubble: `burbuja( de ${MONEY}| pura)?|(cerca|a las puertas) del? ${MONEY}`,
     HandForHand: "mano por mano",
     manoAMano: "mano a mano",
     ITM: `(en|dentro de) ${MONEY}|burbuja de (la )?mesa final|(tras|despues de|pasada|rota) la burbuja`,
@@ -57,8 +60,9 @@ export const SPANISH: Lexicon = {
   },
   suits: { s: "picas?|espadas?", h: "corazon(es)?", d: "diamantes?", c: "trebol(es)?" },
   markers: {
-    hero: "yo|mis?|estoy|soy|tengo|llevo|hago|voy|debo|deberia|heroe|conmigo",
-    villain: "villanos?|rival(es)?|oponentes?|alguien|todos|los demas|el resto",
+    hero: "yo|mis?|estoy|soy|tengo|llevo|hago|voy|abro|(re )?subo|debo|deberia|heroe|conmigo",
+    villain:
+      "villanos?|rival(es)?|oponentes?|alguien|todos|los demas|el resto|(stack|pila) medi[oa]|promedio",
     versus: "contra|ante|frente al?|tras|enfrent(o|ando)",
     defend: "defensa|defender|defiendo|defendiendo",
     with: "con|tienen?|tenemos|reparten|recibo",
@@ -69,17 +73,21 @@ export const SPANISH: Lexicon = {
     bigBlinds: "ciegas( grandes)?",
     times: "veces",
     half: "y medi[oa]",
-    seats: "jugadores|personas|asientos",
+    seats: "asientos",
+    players: "jugadores|personas",
     tableOf: "mesa (de|para|con)",
     left: "queda(n|mos)|restantes",
     pair: "par(eja)?( de (mano|bolsillo))?",
     suited: "(del )?mismo palo|suitead[oa]s?|de color",
     offsuit: "(distinto|diferente) palo|palos (distintos|diferentes)",
     fold: FOLDS,
-    filler: `el|la|los|las|un|una|de|del|al|en|desde|sobre|que|se|le|lo|su|es|esta|estamos|somos|hay|ya|solo|
+    not: "nadie|sin|fuera de|lejos de",
+    blindBattle: "(guerra|batalla|duelo) de ciegas|ciega (contra|vs) ciega",
+    unknown: "(jugadores )?(por (hablar|actuar)|(por )?detras)|antes de la burbuja",
+    filler: `(spots?|situacion|ejercicio|escenario) de (${SPOT_NAME}|robo|resubida)|el|la|los|las|un|una|de|del|al|en|desde|sobre|que|se|le|lo|su|es|esta|estamos|somos|hay|ya|solo|
       tambien|si|o|como|hace|hacen|hacer|ha|va|quiero|quisiera|dame|crea|genera|por favor|
       practicar|entrenar|estudiar|jugar|juego|jugando|situacion|escenario|ejercicio|mano|cartas|mesa|torneo|fase|
       posicion|titulo|sentado|llega|viene|toca|toque|hablar|antes|primero|directo|directamente|plena|durante|bote|
-      jugador|(todos|los demas) ${FOLDS}|nadie (ha )?(abre|abierto|entra(do)?)`
+      jugador|(todos|los demas) ${FOLDS}|nadie (ha )?(abre|abierto|sube|subido|entra(do)?)`
   }
 };
