@@ -8,21 +8,20 @@ import type { HandList } from "@/hooks/hands/useHandList";
 import { space } from "@/theme";
 
 import { HandRow } from "./HandRow";
-import { ReviewProgress } from "./ReviewProgress";
 
 interface HandRowsProps extends Pick<HandList, "matches" | "criteria" | "readOnlyIds"> {
-  /** False while more hands are being read. */
-  isWhole: boolean;
-  onOpen: (id: string) => void;
+  onPress: (id: string) => void;
+  /** Given, the rows are checkboxes. */
+  choice?: { picked: readonly string[]; isFull: boolean };
 }
 
 /** Memoized, so that typing a query redraws the rows only once the matches have changed. */
 export const HandRows = memo(function HandRows({
   matches,
-  isWhole,
   criteria,
   readOnlyIds,
-  onOpen
+  onPress,
+  choice
 }: HandRowsProps) {
   const list = useRef<FlashListRef<RecordOf<"hand">>>(null);
   useEffect(() => {
@@ -30,27 +29,30 @@ export const HandRows = memo(function HandRows({
   }, [criteria]);
 
   return (
-    <>
-      <View style={PROGRESS}>
-        <ReviewProgress hands={isWhole ? matches : null} />
-      </View>
-      <LongList
-        ref={list}
-        data={matches}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
+    <LongList
+      ref={list}
+      data={matches}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => {
+        const selected = choice?.picked.includes(item.id);
+        return (
           <View style={ROW}>
-            <HandRow hand={item} isReadOnly={readOnlyIds.has(item.id)} onPress={onOpen} />
+            <HandRow
+              hand={item}
+              isReadOnly={readOnlyIds.has(item.id)}
+              selected={selected}
+              disabled={choice?.isFull && !selected}
+              onPress={onPress}
+            />
           </View>
-        )}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // Otherwise a hand added at the top arrives out of sight.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </>
+        );
+      }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // Otherwise a hand added at the top arrives out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 });
 
-const PROGRESS = { paddingHorizontal: space.lg, paddingVertical: space.sm };
 const ROW = { paddingHorizontal: space.lg, paddingBottom: space.sm };

@@ -1,4 +1,5 @@
 import type { RecordOf } from "@trainer/shared/schemas";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Column, ProgressLine } from "@/components/kit";
@@ -10,7 +11,7 @@ interface ReviewProgressProps {
 }
 
 /** How many of these hands are reviewed, or just how many there are on a plan that cannot mark them. */
-export function ReviewProgress({ hands }: ReviewProgressProps) {
+export const ReviewProgress = memo(function ReviewProgress({ hands }: ReviewProgressProps) {
   const { t } = useTranslation(["hands", "common"]);
   const { allows } = useAccount();
   const progress = { done: hands?.filter(({ reviewed }) => reviewed).length ?? 0, total: hands?.length ?? 0 };
@@ -25,4 +26,4 @@ export function ReviewProgress({ hands }: ReviewProgressProps) {
       {showsProgress && <ProgressLine label={label} {...progress} />}
     </Column>
   );
-}
+});

@@ -1,14 +1,11 @@
 import { HANDS_PER_ANALYSIS } from "@trainer/shared/schemas";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
-import { HandFinder } from "@/components/hands/HandFinder";
-import { HandRow } from "@/components/hands/HandRow";
-import { Button, EmptyState, LongList } from "@/components/kit";
+import { HandBrowser } from "@/components/hands/HandBrowser";
+import { Button, EmptyState } from "@/components/kit";
 import { RecordsPending } from "@/components/records";
 import { useHandPicker } from "@/hooks/coach/useHandPicker";
 import { Screen } from "@/layout";
-import { space } from "@/theme";
 
 interface HandPickerViewProps {
   onBack: () => void;
@@ -41,30 +38,7 @@ export function HandPickerView({ onBack, onRecord, onAsk }: HandPickerViewProps)
       onBack={onBack}
       footer={<Button label={t("picker.ask")} disabled={picked.length === 0} onPress={() => onAsk(picked)} />}
     >
-      <View style={ROW}>
-        <HandFinder {...list} />
-      </View>
-      <LongList
-        data={list.matches}
-        extraData={picked}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => {
-          const selected = picked.includes(item.id);
-          return (
-            <View style={ROW}>
-              <HandRow hand={item} selected={selected} disabled={isFull && !selected} onPress={toggle} />
-            </View>
-          );
-        }}
-        ListEmptyComponent={
-          <EmptyState icon="search" title={t("hands:noMatch.title")} hint={t("hands:noMatch.hint")} />
-        }
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+      <HandBrowser list={list} choice={{ picked, isFull }} onPress={toggle} />
     </Screen>
   );
 }
-
-const ROW = { paddingHorizontal: space.lg, paddingBottom: space.sm };
