@@ -109,3 +109,14 @@ test("a long list draws few rows, also under a replay, and keeps its place until
   await page.getByLabel("Search hands").fill("day");
   await page.getByText("day 299").waitFor();
 });
+
+test("a hand deleted from its replay has left the list underneath", async () => {
+  const page = await openList("Pro");
+  await button(page, /BTN.*\+3,250/).click();
+  await button(page, /^Details/).click();
+  await button(page, "Delete").click();
+  await page.getByRole("dialog", { name: "Delete this hand?" }).getByText("Delete", { exact: true }).click();
+  await page.getByText("Hands reviewed: 0 of 2").waitFor();
+  await button(page, /BTN.*\+\$3\.00/).waitFor();
+  assert.equal(await button(page, /\+3,250/).count(), 0);
+});
