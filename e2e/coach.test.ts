@@ -41,7 +41,7 @@ test("check 8: a 600 BB stack is rejected with its reason, and no cards are deal
   await see(page, /could not place these words.*“zugzwang”/);
   await see(page, "You named no hand, so cards are dealt at random.");
   await button(page, "Start drill").click();
-  await see(page, "Preflop drill");
+  await page.getByTestId("drill-cards").waitFor();
   assert.equal(await page.getByRole("img", { name: " of " }).count(), 2);
 });
 

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import { sampleRecord } from "../packages/shared/tests/support/records";
 import { createUser, openSignedIn } from "./support/accounts";
 import { addSession, button, openTab, typeSession } from "./support/sessions";
-import { fillStorage } from "./support/storage";
+import { fillStorage, writesEnded } from "./support/storage";
 import { startSuite } from "./support/suite";
 
 const app = await startSuite();
@@ -41,6 +41,7 @@ test("the 11th session is blocked, and its draft outlives the paywall, a restart
   await button(page, "Cancel").click();
   await page.getByText("Purchase cancelled. Your plan hasn't changed.").waitFor();
 
+  await writesEnded(page);
   await page.goto("/session-editor");
   assert.equal(await page.getByLabel("Payout (record only)").inputValue(), "400.00");
   await button(page, "Save").click();

@@ -3,6 +3,7 @@ import { test } from "node:test";
 
 import { createUser } from "../support/accounts";
 import { screenshot } from "../support/browser";
+import { fillStorage, writesEnded } from "../support/storage";
 import { startSuite } from "../support/suite";
 import { EARLIER_HAND, openEditor } from "./openEditor";
 
@@ -12,8 +13,7 @@ test("a draft resumes after the app is closed at every step, and is gone once sa
   const user = await createUser(app);
   const { page, thumb } = await openEditor(app, user);
   async function closeAndReopen() {
-    // Nothing on the screen says when the last write has ended.
-    await page.waitForTimeout(200);
+    await writesEnded(page);
     await page.goto("/hand-editor");
     await thumb.see("Draft restored");
   }
@@ -55,6 +55,7 @@ test("a draft resumes after the app is closed at every step, and is gone once sa
     payouts: [500, ...new Array(14).fill(100)],
     otherStacks: null
   });
+  await writesEnded(page);
   await page.goto("/hand-editor");
   await thumb.see("Step 2 of 5");
   await thumb.button("Your card 1: empty").waitFor();
@@ -66,7 +67,7 @@ test("editing a saved hand points at what no longer fits, moves its marks and sp
   const [id] = await user.seed("hand", [{ ...EARLIER_HAND, decisions: [mark], notes: "Small c-bet" }]);
   const { page, thumb } = await openEditor(app, user);
   await thumb.cards("8c 8d");
-  await page.waitForTimeout(200);
+  await writesEnded(page);
 
   await page.goto(`/hand-editor?id=${id}`);
   await thumb.tap("CO: Fold");
@@ -104,13 +105,12 @@ test("Undo takes back a whole tap, and a failed write is shown and keeps the han
   await thumb.tap("Next", "Next", "Folds to BTN", "Undo");
   await thumb.see("UTG to act");
 
-  await page.evaluate(`window.put = IDBObjectStore.prototype.put;
-    IDBObjectStore.prototype.put = () => { throw new DOMException("Full", "QuotaExceededError"); }`);
+  const freeSpace = await fillStorage(page);
   await thumb.tap("Rest fold");
   await thumb.see(/couldn't store the draft/);
   await thumb.tap("Save");
   await thumb.button("Try again").waitFor();
-  await page.evaluate("void (IDBObjectStore.prototype.put = window.put)");
+  await freeSpace();
   await thumb.tap("Try again");
   await page.waitForURL(/\/hand\/[\w-]+$/);
 });

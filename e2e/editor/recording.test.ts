@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { sampleRecord } from "../../packages/shared/tests/support/records";
 import { createUser } from "../support/accounts";
 import { screenshot } from "../support/browser";
+import { writesEnded } from "../support/storage";
 import { startSuite } from "../support/suite";
 import { EARLIER_HAND, openEditor } from "./openEditor";
 
@@ -82,6 +83,7 @@ test("two all-ins and a call make a main pot of 25,500 and a side pot of 34,000"
   const hand = await thumb.save(user);
   assert.deepEqual([hand.potByStreet[0], hand.resultChips], [59_500, 9000]);
 
+  await writesEnded(page);
   await page.goto("/hand-editor");
   await thumb.choose("CO");
   await thumb.cards("5s 5d");
@@ -193,6 +195,7 @@ test("check 3: a Free user's 51st hand is blocked with a choice to delete or upg
   await thumb.button(/upgrade/i).waitFor();
   assert.equal((await user.pullAll()).edits.length, 50);
 
+  await writesEnded(page);
   await page.reload();
   await thumb.see("Draft restored");
   await thumb.tap("Save", "Delete an older hand");

@@ -5,6 +5,7 @@ import { defaultScenario } from "@trainer/engine/scenarios";
 
 import { sampleRecord } from "../../packages/shared/tests/support/records";
 import { button } from "../support/sessions";
+import { writesEnded } from "../support/storage";
 import { startSuite } from "../support/suite";
 import { openAsPro, syncedRecords } from "./openStudy";
 
@@ -93,6 +94,7 @@ test("Train's drill deals random spots, and its attempts reach the stats", async
     await page.getByText(new RegExp(`^Score: \\d of ${hand}$`)).waitFor();
     await button(page, "Next hand").click();
   }
+  await writesEnded(page);
   await page.goto("/stats");
   await page
     .getByText(/^All drills\d+% \(\d\/3\)$/)

@@ -2,6 +2,7 @@ import type { Page } from "playwright-core";
 
 import { createUser, openSignedIn, type User } from "../support/accounts";
 import { openTab } from "../support/sessions";
+import { writesEnded } from "../support/storage";
 import type { startSuite } from "../support/suite";
 
 type Suite = Awaited<ReturnType<typeof startSuite>>;
@@ -25,6 +26,7 @@ export async function choose(page: Page, field: string, option: string) {
 
 /** Waits until the device has synced, and gives the server's live records of a kind. */
 export async function syncedRecords(page: Page, user: User, kind: string) {
+  await writesEnded(page);
   await page.goto("/");
   await openTab(page, "Profile");
   await page.getByText("Everything is synced.").waitFor();

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import { sampleRecord } from "../../packages/shared/tests/support/records";
 import { createUser, openSignedIn } from "../support/accounts";
 import { button } from "../support/sessions";
+import { writesEnded } from "../support/storage";
 import { startSuite } from "../support/suite";
 import { choose, openAsPro, syncedRecords } from "./openStudy";
 
@@ -82,6 +83,7 @@ test("Validate lists every reason, and Start waits for a pass with no change sin
     await page.getByRole("img", { name: /ace of hearts/i }).waitFor();
     await button(page, "Back").click();
   }
+  await writesEnded(page);
   await page.reload();
   assert.equal(await stack.inputValue(), "31");
   const saved = await syncedRecords(page, user, "scenario");

@@ -18,3 +18,10 @@ export function storedKeys(page: Page): Promise<string[]> {
     };
   })`);
 }
+
+/** Call it before leaving the page: nothing on the screen says when a draft's last write has ended. */
+export async function writesEnded(page: Page): Promise<void> {
+  await page.evaluate("new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn)))");
+  // IndexedDB answers a read only after every write that began before it.
+  await storedKeys(page);
+}

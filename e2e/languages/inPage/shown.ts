@@ -31,6 +31,8 @@ export function shownTexts(): string[] {
   return [...new Set([document.title, ...texts])].filter(Boolean);
 }
 
+const LEAST_ROUNDS = 4;
+
 /** Resolves once the page has stopped changing, or soon in any case, since a table in play never stops. */
 export async function settled(): Promise<void> {
   await document.fonts.ready;
@@ -38,7 +40,8 @@ export async function settled(): Promise<void> {
   let changed = true;
   const observer = new MutationObserver(() => (changed = true));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-  while (changed && performance.now() < giveUpAt) {
+  // A busy machine can spend all that time on one round, before a measured layout has had its turn.
+  for (let round = 0; changed && (round < LEAST_ROUNDS || performance.now() < giveUpAt); round++) {
     changed = false;
     for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
   }
