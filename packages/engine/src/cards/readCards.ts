@@ -17,12 +17,17 @@ const SUIT_SIGNS: Record<string, string[]> = {
 
 const RANK = "10|[2-9tjqka]";
 const SIGN = Object.values(SUIT_SIGNS).flat().join("|").replace("?", "\\?");
-const SEPARATOR = "[\\s,;.|/()[\\]\"'、。【】-]";
-const LEADING_SEPARATORS = new RegExp(`^${SEPARATOR}+`);
+const SEPARATOR = "[\\s,;:.|/()[\\]{}\"'“”‘’«»&+_·、。【】和—–-]| ?\\b(?:and|y) ";
+const LEADING_SEPARATORS = new RegExp(`^(?:${SEPARATOR})+`, "i");
 const RANK_THEN_SUIT = new RegExp(`^(${RANK}) ?([cdhsx]|${SIGN})`, "i");
 // Chinese players write the suit first: "♠A", "红桃K".
 const SUIT_THEN_RANK = new RegExp(`^(${SIGN}) ?(${RANK})`, "i");
 const RANK_ALONE = new RegExp(`^(${RANK})(?=$|${SEPARATOR}|${RANK})`, "i");
+// Shorthand with the suits after all the ranks ("AKhh", "K72 ccd"), or one suit before them ("红桃AK").
+const RANKS_THEN_SUITS = new RegExp(`^((?:${RANK}){2,5}) ?((?:[cdhsx]|${SIGN}){2,5})(?=$|${SEPARATOR})`, "i");
+const SUIT_THEN_RANKS = new RegExp(`^(${SIGN}) ?((?:${RANK}){2,5})(?=$|${SEPARATOR}|${SIGN})`, "i");
+const EACH_RANK = new RegExp(RANK, "gi");
+const EACH_SUIT = new RegExp(`[cdhsx]|${SIGN}`, "gi");
 /** Zero-width marks, and the selector that a phone keyboard puts after a suit emoji. */
 const INVISIBLE = /[\u200b-\u200f]|[\ufe0e\ufe0f]/g;
 
@@ -31,11 +36,15 @@ function toCardText(rank: string, suit: string): CardText {
   return (rank === "10" ? "T" : rank.toUpperCase()) + (signed ?? suit.toLowerCase());
 }
 
-function readFirstCard(text: string): { card: CardText; length: number } | null {
-  const rankFirst = RANK_THEN_SUIT.exec(text);
-  if (rankFirst) return { card: toCardText(rankFirst[1], rankFirst[2]), length: rankFirst[0].length };
-  const suitFirst = SUIT_THEN_RANK.exec(text);
-  return suitFirst && { card: toCardText(suitFirst[2], suitFirst[1]), length: suitFirst[0].length };
+/** The first card of the text, or the first run of cards in shorthand. */
+function readFirstCards(text: string): { cards: CardText[]; length: number } | null {
+  const rankFirst = RANK_THEN_SUIT.exec(text) ?? RANKS_THEN_SUITS.exec(text);
+  const found = rankFirst ?? SUIT_THEN_RANKS.exec(text) ?? SUIT_THEN_RANK.exec(text);
+  if (!found) return null;
+  const ranks = found[rankFirst ? 1 : 2].match(EACH_RANK) ?? [];
+  const suits = rankFirst ? (found[2].match(EACH_SUIT) ?? []) : ranks.map(() => found[1]);
+  if (suits.length !== ranks.length) return null;
+  return { cards: ranks.map((rank, index) => toCardText(rank, suits[index])), length: found[0].length };
 }
 
 function firstPiece(text: string): string {
@@ -49,13 +58,13 @@ export function readCards(typed: string): CardsReading {
   const cards: CardText[] = [];
   let rest = typed.normalize("NFKC").replace(INVISIBLE, "").replace(LEADING_SEPARATORS, "");
   while (rest !== "") {
-    const first = readFirstCard(rest);
+    const first = readFirstCards(rest);
     if (!first) {
       const rank = RANK_ALONE.exec(rest);
       if (rank) return { ok: false, code: "missingSuit", piece: rank[0] };
       return { ok: false, code: "notACard", piece: firstPiece(rest) };
     }
-    cards.push(first.card);
+    cards.push(...first.cards);
     rest = rest.slice(first.length).replace(LEADING_SEPARATORS, "");
   }
   return { ok: true, cards };

@@ -16,9 +16,21 @@ test("cards read the same however they are typed", () => {
     "A h\nT d",
     "♥A ♦10",
     "红桃A，方块10",
-    "Ah\u200b-Td"
+    "Ah\u200b-Td",
+    "Ah y Td",
+    "Ah and Td",
+    "“Ah & Td”",
+    "红桃A和方块10",
+    "AThd",
+    "A10 ♥♦"
   ];
   for (const typed of spellings) assert.deepEqual(readCards(typed), { ok: true, cards: ["Ah", "Td"] }, typed);
+});
+
+test("shorthand gives each rank its suit, and is refused where the counts differ", () => {
+  assert.deepEqual(readCards("AKhh K72ccd 2s"), { ok: true, cards: ["Ah", "Kh", "Kc", "7c", "2d", "2s"] });
+  assert.deepEqual(readCards("红桃AK黑桃Q"), { ok: true, cards: ["Ah", "Kh", "Qs"] });
+  assert.deepEqual(readCards("K72hh"), { ok: false, code: "missingSuit", piece: "K" });
 });
 
 test("a forgotten suit is kept as x, and nothing typed is no cards", () => {

@@ -3,25 +3,36 @@ import type { ViewStyle } from "react-native";
 
 import { AppText, Tappable, useSurfaces } from "@/components/kit";
 import type { TappableProps } from "@/components/kit/Tappable";
-import { controlHeight, space, type Tone } from "@/theme";
+import { controlHeight, space, usePalette, type Tone } from "@/theme";
 
 interface PadKeyProps extends TappableProps {
   label?: string;
   /** A second, smaller line. */
   detail?: string;
   tone?: Tone;
+  detailTone?: Tone;
   /** A flat key is something already entered, and stands back from the pad. */
   look?: "chosen" | "invalid" | "flat";
   children?: ReactNode;
 }
 
 /** A key small enough for seven to share a phone's width. */
-export function PadKey({ label, detail, tone, look, children, style, ...rest }: PadKeyProps) {
+export function PadKey({
+  label,
+  detail,
+  tone,
+  detailTone = "muted",
+  look,
+  children,
+  style,
+  ...rest
+}: PadKeyProps) {
   const surfaces = useSurfaces();
+  const flat = { borderColor: "transparent", backgroundColor: usePalette().gridCell };
   return (
     <Tappable
       {...rest}
-      style={[surfaces.control, KEY, look && (look === "flat" ? FLAT : surfaces[look]), style]}
+      style={[surfaces.control, KEY, look && (look === "flat" ? flat : surfaces[look]), style]}
     >
       {children}
       {label !== undefined && (
@@ -30,7 +41,7 @@ export function PadKey({ label, detail, tone, look, children, style, ...rest }: 
         </AppText>
       )}
       {detail !== undefined && (
-        <AppText variant="tiny" centered tabular tone="muted">
+        <AppText variant="tiny" centered tabular tone={detailTone}>
           {detail}
         </AppText>
       )}
@@ -38,7 +49,6 @@ export function PadKey({ label, detail, tone, look, children, style, ...rest }: 
   );
 }
 
-const FLAT = { borderColor: "transparent" };
 const KEY = {
   alignItems: "center",
   minHeight: controlHeight.least,

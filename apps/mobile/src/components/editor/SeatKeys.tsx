@@ -39,7 +39,7 @@ export function SeatKeys({ play, frame, words, onActions }: SeatKeysProps) {
             key={seat}
             aria-label={turn > 0 ? t(`skipTo.${way}`, { position }) : undefined}
             label={seat === play.heroSeat ? t("hero") : position}
-            detail={folded || allIn ? poker.actionLabel(folded ? "fold" : "allin") : behind}
+            detail={folded ? t("action.folded") : allIn ? poker.actionLabel("allin") : behind}
             tone={seat === play.heroSeat ? "accentText" : "text"}
             look={turn === 0 ? "chosen" : undefined}
             disabled={turn < 0}

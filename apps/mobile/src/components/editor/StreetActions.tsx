@@ -39,7 +39,8 @@ export function StreetActions({ street, hand: { play, replay }, entry, words }: 
       <Row gap="xs" align="stretch" wrap>
         {play.actions.map((action, index) => {
           if (action.street !== street) return null;
-          const [label, value] = [words.player(action.seat), words.action(action)];
+          const label = words.player(action.seat);
+          const value = action.type === "fold" ? t("action.folded") : words.action(action);
           const isChosen = entry.isChanging && index === entry.index;
           const quietTone = action.type === "fold" ? "muted" : "text";
           return (
@@ -49,6 +50,7 @@ export function StreetActions({ street, hand: { play, replay }, entry, words }: 
               label={label}
               detail={value}
               tone={action.seat === play.heroSeat ? "accentText" : quietTone}
+              detailTone={quietTone}
               look={index === firstIllegal ? "invalid" : isChosen ? "chosen" : "flat"}
               disabled={index > firstIllegal}
               style={{ paddingHorizontal: space.sm }}

@@ -1,9 +1,10 @@
-import { readCards, type CardText } from "@trainer/engine/cards";
+import type { CardText } from "@trainer/engine/cards";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CardRow } from "@/components/cards";
 import { Button, Sheet, TextField } from "@/components/kit";
+import { readRememberedCards } from "@/utilities/editor/typedCards";
 
 interface TypedCardsSheetProps {
   /** The name of the first slot that the cards fill. */
@@ -17,7 +18,7 @@ export function TypedCardsSheet({ from, room, onCards, onClose }: TypedCardsShee
   const { t } = useTranslation(["editor", "common"]);
   const [text, setText] = useState("");
   const [wasRefused, setWasRefused] = useState(false);
-  const reading = readCards(text);
+  const reading = readRememberedCards(text);
   const cards = reading.ok ? reading.cards : [];
   const overflow = cards.length > room ? t("typed.tooMany", { count: room }) : undefined;
   const refusal = reading.ok ? overflow : t(`typed.${reading.code}`, { piece: reading.piece });

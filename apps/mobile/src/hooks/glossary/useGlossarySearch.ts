@@ -1,12 +1,7 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 
-import {
-  foldForSearch,
-  GLOSSARY_TOPICS,
-  usePokerWords,
-  type GlossaryEntry,
-  type GlossaryTopic
-} from "@/i18n";
+import { GLOSSARY_TOPICS, usePokerWords, type GlossaryEntry, type GlossaryTopic } from "@/i18n";
+import { matchesGlossaryQuery } from "@/utilities/glossarySearch";
 
 export interface GlossarySearch {
   query: string;
@@ -18,23 +13,13 @@ export interface GlossarySearch {
 export function useGlossarySearch(): GlossarySearch {
   const words = usePokerWords();
   const [query, setQuery] = useState("");
-  const searchable = useMemo(
-    () =>
-      (Object.keys(GLOSSARY_TOPICS) as GlossaryTopic[]).map((topic) => ({
-        topic,
-        entries: GLOSSARY_TOPICS[topic].map((term) => {
-          const entry = words.explain(term);
-          return { ...entry, folded: foldForSearch(`${entry.title} ${entry.meaning}`) };
-        })
-      })),
-    [words]
-  );
-
-  const wanted = foldForSearch(query);
-  const sections = searchable
-    .map(({ topic, entries }) => ({
+  const sections = (Object.keys(GLOSSARY_TOPICS) as GlossaryTopic[])
+    .map((topic) => ({
       topic,
-      entries: entries.filter(({ folded }) => folded.includes(wanted))
+      entries: GLOSSARY_TOPICS[topic].flatMap((term) => {
+        const entry = words.explain(term);
+        return matchesGlossaryQuery(query, term, entry) ? [entry] : [];
+      })
     }))
     .filter(({ entries }) => entries.length > 0);
   return { query, onQuery: setQuery, sections };

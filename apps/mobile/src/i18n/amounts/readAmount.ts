@@ -1,5 +1,6 @@
 import { LIMITS } from "@trainer/shared/schemas";
 
+import { CURRENCIES } from "../../utilities/currencies";
 import { toHalfWidth } from "../typedText";
 import { groupsWith, type LoneMarkRule } from "./readDigits";
 import { readQuantity } from "./readQuantity";
@@ -27,13 +28,18 @@ const KINDS: Record<AmountKind, { loneMark: LoneMarkRule; decimals: number; most
 };
 
 // A currency sign only says that this is money: $ and ¥ each name several, so the record holds its own code.
-const CURRENCY =
-  "(?:us|mx|hk|nt|ca|au|cn|jp|[acr])?[$¥]|[€£￥₹₩₽₱]|usd|eur|gbp|cny|rmb|mxn|ars|cop|clp|pen|brl|cad|aud|hkd|jpy|chf";
-const CURRENCY_WORD = "euros?|pesos?|d[oó]lar(?:es)?|dollars?|[美欧]?元|块钱?|人民币";
+const CURRENCY_SIGN = "(?:us|mx|hk|nt|ca|au|cn|jp|nz|[acrs])?[$¥]|u\\$s|[€£￥₹₩₽₱฿₫]|s/|rmb";
+const CURRENCY = `(?:${CURRENCIES.join("|")}) ?[$¥]?|${CURRENCY_SIGN}`;
+const CURRENCY_WORD =
+  "(?:de )?(?:euros?|pesos?|d[oó]lar(?:es)?)|dollars?|dlls|m\\.n|[美欧港日]?元|美金|[港台]币|刀|块钱?|人民币";
+
+/** Words that only say the amount is from memory, and the full stop that a phone adds after a word. */
+const ROUGHLY = /^(?:[~≈]|about|around|un[oa]s|大?约|大概) ?| ?(?:aprox|approx|左右)\.?$/gi;
+const FULL_STOP = /([a-z])\.$/i;
 
 const UNITS: [AmountKind | "times", RegExp][] = [
-  ["bb", / ?个?(?:bbs?|big blinds?|ciegas?(?: grandes?)?|大盲注?)$/i],
-  ["chips", / ?(?:chips?|(?:de )?fichas?|个?筹码|记分牌)$/i],
+  ["bb", / ?个?(?:bb'?s?|bigs|(?:big )?blinds?|ciegas?(?: grandes?)?|大?盲注?)$/i],
+  ["chips", / ?(?:chips?|(?:de )?(?:fichas?|puntos)|个?筹码|记分牌|积?分)$/i],
   ["money", new RegExp(`^(?:${CURRENCY}) ?| ?(?:${CURRENCY_WORD}|${CURRENCY})$`, "gi")],
   ["times", / ?[x×倍]$|^[x×] ?/i]
 ];
@@ -70,7 +76,11 @@ function readText(typed: string, context: AmountContext): Reading {
   const text = toHalfWidth(typed).replace(/[。｡]/g, ".").replace(/[’´]/g, "'");
   if (text === "") return "empty";
 
-  const terms = text.split("+").map((term) => readTerm(term.trim(), context));
+  const terms = text
+    .replace(ROUGHLY, "")
+    .replace(FULL_STOP, "$1")
+    .split("+")
+    .map((term) => readTerm(term.trim(), context));
   const refusal = terms.find(isRefusal);
   if (refusal) return refusal;
   if (terms.length > 1 && context.kind !== "money") return "sumNotAllowed";

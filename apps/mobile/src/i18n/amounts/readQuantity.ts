@@ -25,12 +25,19 @@ const MULTIPLIERS: Multiplier[] = [
 ];
 
 const HAN_DIGITS = "一二三四五六七八九";
+const HAN_DECIMAL = new RegExp(`^[\\d零两${HAN_DIGITS}]点[\\d零${HAN_DIGITS}]{1,2}$`);
 const ZERO_FILLER = /^[零〇]/;
 
 function readHanDigit(text: string): number | null {
   if (text === "两") return 2;
   if (text === "零" || text === "〇") return 0;
   return text.length === 1 && HAN_DIGITS.includes(text) ? HAN_DIGITS.indexOf(text) + 1 : null;
+}
+
+/** 二点五 or 2点5, as dictation writes 2.5. */
+function readHanDecimal(text: string): number | null {
+  if (!HAN_DECIMAL.test(text)) return null;
+  return Number([...text].map((each) => (each === "点" ? "." : (readHanDigit(each) ?? each))).join(""));
 }
 
 /** What follows a multiplier: the 5 of 1万5 is 5,000, and that of 1万零5 is 5. */
@@ -62,5 +69,5 @@ export function readQuantity(text: string, rule: LoneMarkRule, locale: string): 
     if (isRefusal(tail)) return tail;
     return tail > 0 && !Number.isInteger(count) ? "notANumber" : count * multiplier.size + tail;
   }
-  return readHanDigit(text) ?? readDigits(text, rule, locale);
+  return readHanDigit(text) ?? readHanDecimal(text) ?? readDigits(text, rule, locale);
 }

@@ -7,6 +7,7 @@ import fc from "fast-check";
 
 import { readAmount } from "../../../src/i18n/amounts/readAmount";
 import { AMOUNT_REFUSALS } from "../../../src/i18n/amounts/refusals";
+import { CURRENCIES } from "../../../src/utilities/currencies";
 import { speaking } from "../../support/speaking";
 
 const SEEDED = { seed: 7, numRuns: 3000 };
@@ -20,6 +21,43 @@ function expectReadings(context, expected) {
   const readings = Object.keys(expected).map((text) => [text, read(text, context)]);
   assert.deepEqual(Object.fromEntries(readings), expected);
 }
+
+test("an amount may be rough, dictated or named in slang", () => {
+  const inChips = {
+    "~20k": 20_000,
+    "unos 20 mil": 20_000,
+    "20 mil aprox.": 20_000,
+    "20 bb.": 20_000,
+    "20 bigs": 20_000,
+    约2万: 20_000,
+    "2万左右": 20_000,
+    "20个盲": 20_000,
+    "3000分": 3000,
+    一点五万: 15_000,
+    二点五倍: 2500,
+    "~": "notANumber"
+  };
+  expectReadings({ kind: "chips", locale: "es-MX", bigBlind: 1000 }, inChips);
+  expectReadings(
+    { kind: "money", locale: "es-MX" },
+    {
+      "MXN $1,500": 1500,
+      "$1,500.00 M.N.": 1500,
+      "1 millón de pesos": 1e6,
+      "100刀": 100,
+      "500港币": 500,
+      "5分": "wrongUnit"
+    }
+  );
+});
+
+test("every currency that the app offers may be typed beside its amount", () => {
+  for (const code of CURRENCIES)
+    expectReadings(
+      { kind: "money", locale: "en-US" },
+      { [`${code} 550`]: 550, [`5k ${code.toLowerCase()}`]: 5000 }
+    );
+});
 
 test("chips take either grouping mark in any region", () => {
   for (const locale of ["en-US", "es-ES", "zh-Hans-CN"]) {

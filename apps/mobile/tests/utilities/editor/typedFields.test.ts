@@ -6,6 +6,7 @@ import fc from "fast-check";
 import { fieldFaults } from "../../../src/utilities/editor/fieldFaults";
 import { readPayouts, writePayouts } from "../../../src/utilities/editor/payoutLines";
 import { readTags, toggleTag } from "../../../src/utilities/editor/tagList";
+import { readRememberedCards } from "../../../src/utilities/editor/typedCards";
 import { blankDraft } from "./drafts";
 
 test("payouts are read as they are typed or pasted", () => {
@@ -18,6 +19,46 @@ test("payouts are read as they are typed or pasted", () => {
   ];
   for (const [typed, locale] of typings)
     assert.deepEqual(readPayouts(typed, locale), { ok: true, payouts: [5000, 3000, 1200, 1200] }, typed);
+});
+
+test("a ladder may be pasted from a lobby or written on one line", () => {
+  const ladders = [
+    "1er lugar $500\n2do al 3ro $200 c/u",
+    "Puesto 1: 500\n2 a 3: 200",
+    "1st place - $500\n2nd to 3rd $200 each",
+    "#1 500\n#2 200\n#3 200",
+    "1\t500\n2\t200\n3\t200",
+    "1 - 500\n2 - 200\n3 - 200",
+    "1 $500\n2-3 $200",
+    "1、500\n2、200\n3、200",
+    "第一名 500\n第二名至第三名 200",
+    "冠军 500\n亚军：200\n季军 200",
+    "500, 200, 200",
+    "500/200/200",
+    "500、200、200",
+    "500% 200% 200%"
+  ];
+  for (const typed of ladders)
+    assert.deepEqual(readPayouts(typed, "es-MX"), { ok: true, payouts: [500, 200, 200] }, typed);
+  assert.deepEqual(readPayouts("5,000, 3,000", "en-US"), { ok: true, payouts: [5000, 3000] });
+  assert.deepEqual(readPayouts("5000，3000，900", "zh-CN"), { ok: true, payouts: [5000, 3000, 900] });
+});
+
+test("a lone line that could be one prize or several is refused", () => {
+  for (const typed of ["500,300,200", "500 300 200", "500，300"])
+    assert.deepEqual(readPayouts(typed, "en-US"), { ok: false, code: "ambiguousPayouts", line: 1 }, typed);
+  for (const [typed, prize] of [
+    ["500,000", 500_000],
+    ["12 500", 12_500],
+    ["1: 500,300", 500_300]
+  ])
+    assert.deepEqual(readPayouts(typed, "en-US"), { ok: true, payouts: [prize] }, typed);
+});
+
+test("ranks typed with no suit at all have forgotten suits, but one missing suit is refused", () => {
+  assert.deepEqual(readRememberedCards("aa"), { ok: true, cards: ["Ax", "Ax"] });
+  assert.deepEqual(readRememberedCards("Ｋ 10-2"), { ok: true, cards: ["Kx", "Tx", "2x"] });
+  for (const typed of ["Ah K", "AKs"]) assert.equal(readRememberedCards(typed).code, "missingSuit");
 });
 
 test("payouts that cannot be right are refused by line", () => {

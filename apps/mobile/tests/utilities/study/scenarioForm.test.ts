@@ -18,6 +18,12 @@ const faultsOf = (fields) => {
   );
 };
 
+test("suitedness may be a word of any language", () => {
+  for (const typed of ["A-K suited", "ak del mismo palo", "AK同花"]) assert.equal(handOfTyped(typed), "AKs");
+  for (const typed of ["AK off", "AK offsuit", "AK de distinto palo", "AK非同花", "AK 杂色"])
+    assert.equal(handOfTyped(typed), "AKo");
+});
+
 test("a hand is read as people type it", () => {
   const typed = [
     "aqs",
