@@ -5,6 +5,7 @@ import type { Page } from "playwright-core";
 
 import { sampleRecord } from "../../packages/shared/tests/support/records";
 import { button } from "../support/sessions";
+import { writesEnded } from "../support/storage";
 import { startSuite } from "../support/suite";
 import { choose, openAsPro, syncedRecords } from "./openStudy";
 
@@ -17,6 +18,8 @@ async function cellCentre(page: Page, row: number, column: number) {
 
 /** A real finger, since a mouse never scrolls the page. */
 async function touch(page: Page, ...cells: [number, number][]) {
+  // A trial waits until the grid has its size and nothing covers it.
+  await page.getByTestId("range-grid").click({ trial: true, position: { x: 1, y: 1 } });
   const [first, ...rest] = await Promise.all(cells.map((cell) => cellCentre(page, ...cell)));
   const device = await page.context().newCDPSession(page);
   await device.send("Input.dispatchTouchEvent", { type: "touchStart", touchPoints: [first] });
@@ -45,7 +48,7 @@ test("a range is painted by drag, tap and list, outlives a restart, and is saved
   await button(page, "Shove: more").click({ clickCount: 5, delay: 20 });
   await button(page, "Done").click();
   await button(page, "List").click();
-  await page.getByRole("radio", { name: "K", exact: true }).click();
+  await choose(page, "Higher card", "K");
   await page.getByRole("button", { name: /^KQs/ }).click();
   await page.getByRole("button", { name: "KQs Fold 75% and Shove 25%" }).waitFor();
   await button(page, "Close").click();
@@ -54,6 +57,7 @@ test("a range is painted by drag, tap and list, outlives a restart, and is saved
   await choose(page, "Stage", "Bubble");
   await button(page, "Done").click();
 
+  await writesEnded(page);
   await page.reload();
   await page.getByText("Your unsaved changes are back.").waitFor();
   await button(page, "Save").click();

@@ -7,7 +7,7 @@ import { AppText, Column, Icon, Row } from "@/components/kit";
 import type { CardEntry } from "@/hooks/editor/useCardEntry";
 import { useSlotName } from "@/hooks/editor/useSlotName";
 import { usePokerWords } from "@/i18n";
-import { controlHeight, themedStyles, usePalette } from "@/theme";
+import { controlHeight, themedStyles, usePalette, type Palette } from "@/theme";
 import { roomFrom, type CardSlot } from "@/utilities/editor/cardSlots";
 
 import { PadKey } from "./PadKey";
@@ -33,6 +33,8 @@ export function CardPad({ entry, target, note }: CardPadProps) {
   const palette = usePalette();
   const [isTyping, setIsTyping] = useState(false);
   const { rank } = entry;
+  // The suits light up as card faces once a rank waits for one.
+  const inkOf = (colour: keyof Palette): string => palette[rank === null ? "text" : colour];
 
   const rankKey = (key: string) => (
     <PadKey
@@ -68,15 +70,15 @@ export function CardPad({ entry, target, note }: CardPadProps) {
             key={suit}
             aria-label={rank === null ? t(`suit.${suit}`) : words.cardName(rank + suit)}
             disabled={rank === null}
-            style={[styles.key, styles.suit]}
+            style={[styles.key, rank !== null && styles.suit]}
             onPress={() => entry.place([rank + suit])}
           >
             {suit === UNKNOWN_SUIT ? (
-              <AppText variant="title" style={{ color: palette.spades }}>
+              <AppText variant="title" style={{ color: inkOf("spades") }}>
                 ?
               </AppText>
             ) : (
-              <SuitMark suit={suit} size={24} colour={palette[SUIT_LOOKS[suit].colour]} />
+              <SuitMark suit={suit} size={24} colour={inkOf(SUIT_LOOKS[suit].colour)} />
             )}
           </PadKey>
         ))}

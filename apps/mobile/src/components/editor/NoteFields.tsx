@@ -56,6 +56,7 @@ export function TagsField({ control }: { control: FieldsControl }) {
           <Chip
             key={tag}
             label={tag}
+            icon={hasTag(tags, tag) ? "check" : "plus"}
             selected={hasTag(tags, tag)}
             onPress={() => onChange(toggleTag(field.value, tag))}
           />

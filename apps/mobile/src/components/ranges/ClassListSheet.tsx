@@ -2,7 +2,7 @@ import { CLASS_COUNT, className, classShape, RANKS } from "@trainer/engine/cards
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Choices, Column, FieldFrame, ListRow, Sheet } from "@/components/kit";
+import { AppText, Column, Icon, ListRow, SelectField, Sheet } from "@/components/kit";
 import { useRangeWords } from "@/hooks/ranges/useRangeWords";
 import { cellAt } from "@/utilities/ranges/rangeCells";
 
@@ -19,9 +19,7 @@ export function ClassListSheet({ cells, brush, onPaint, onClose }: PaintProps & 
 
   return (
     <Sheet visible title={t("list.title")} onClose={onClose}>
-      <FieldFrame label={t("list.highCard")}>
-        <Choices label={t("list.highCard")} options={HIGH_CARDS} value={highRank} onChange={setHighRank} />
-      </FieldFrame>
+      <SelectField label={t("list.highCard")} options={HIGH_CARDS} value={highRank} onChange={setHighRank} />
       <AppText variant="small">{t("list.hint", { shares: words.shares(brush) })}</AppText>
       <Column gap="none">
         {CLASSES.filter((handClass) => classShape(handClass).highRank === highRank).map((handClass) => (
@@ -29,7 +27,7 @@ export function ClassListSheet({ cells, brush, onPaint, onClose }: PaintProps & 
             key={handClass}
             title={className(handClass)}
             detail={words.shares(cellAt(cells, handClass))}
-            trailing={null}
+            trailing={<Icon name="edit" tone="muted" size={18} />}
             onPress={() => onPaint([handClass])}
           />
         ))}

@@ -16,7 +16,11 @@ export function SessionFacts({ session }: { session: SessionForm }) {
       <StatLine label={t("field.date")} value={format.date(session.date)} />
       <StatLine label={t("field.buyIn")} value={format.money(session.buyIn, session.currency)} />
       {counts.map((name) => (
-        <StatLine key={name} label={t(`field.${name}`)} value={format.number(Number(session[name]))} />
+        <StatLine
+          key={name}
+          label={name === "entries" && session.type === "Cash" ? t("field.buyIns") : t(`field.${name}`)}
+          value={format.number(Number(session[name]))}
+        />
       ))}
       {session.notes !== "" && <AppText selectable>{session.notes}</AppText>}
     </Panel>

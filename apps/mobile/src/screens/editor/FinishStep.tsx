@@ -1,21 +1,19 @@
-import { STREETS } from "@trainer/engine/betting";
 import { useTranslation } from "react-i18next";
 
 import { CardRow } from "@/components/cards";
 import { FormAmountField } from "@/components/editor/FormAmountField";
 import { NotesField, TagsField } from "@/components/editor/NoteFields";
 import { ResultPanel } from "@/components/editor/ResultPanel";
-import { AppText, Column, Notice, Row } from "@/components/kit";
+import { StreetPots } from "@/components/editor/StreetPots";
+import { Notice, Row } from "@/components/kit";
 import type { LiveHand } from "@/hooks/editor/useHandEditor";
 import { useHandWords } from "@/hooks/editor/useHandWords";
-import { usePokerWords } from "@/i18n";
 import { playedPart } from "@/utilities/editor/checkDraft";
 
 import { StepFrame, type StepProps } from "./StepFrame";
 
 export function FinishStep({ hand, ...props }: StepProps & { hand: LiveHand }) {
   const { t } = useTranslation("editor");
-  const poker = usePokerWords();
   const { draft, control, stored } = props.editor;
   const { play, replay } = hand;
   const words = useHandWords(draft.fields, play);
@@ -29,18 +27,7 @@ export function FinishStep({ hand, ...props }: StepProps & { hand: LiveHand }) {
       </Row>
       {board.length < play.board.length && <Notice kind="warning" message={t("finish.boardTrimmed")} />}
       <ResultPanel hand={hand} words={words}>
-        <Row justify="space-between" wrap>
-          {replay.potByStreet.map((pot, index) => (
-            <Column key={index} accessible gap="none">
-              <AppText variant="tiny" tone="muted">
-                {poker.street(STREETS[index])}
-              </AppText>
-              <AppText variant="small" tabular>
-                {words.bareAmount(pot)}
-              </AppText>
-            </Column>
-          ))}
-        </Row>
+        <StreetPots pots={replay.potByStreet} words={words} />
       </ResultPanel>
       {draft.fields.source === "Cash" && (
         <Row>

@@ -84,6 +84,7 @@ export function StepFrame({ editor, onClose, children, fixed, pad, between }: St
   return (
     <Screen
       fixed
+      keyed
       title={t(`step.${step}`)}
       subtitle={editor.isJustResumed ? t("resumed") : progress}
       onBack={onClose}

@@ -62,6 +62,7 @@ function OpenDrill({ spots, onBack, onOpenHand }: Exits & { spots: readonly Dril
 
   return (
     <Screen
+      keyed
       title={t("drill.title")}
       subtitle={t("drill.score", { ...score })}
       onBack={onBack}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText, Button, Choices, FieldFrame, OptionCard, Row, Spinner } from "@/components/kit";
 import { LockedControl } from "@/components/plans";
+import { useAccount } from "@/hooks/account/useAccount";
 import type { RunStarter } from "@/hooks/table/useRunStarter";
 import { usePokerWords } from "@/i18n";
 import { Screen } from "@/layout";
@@ -27,6 +28,15 @@ export function TrainView({ latestRun, starter, onOpen }: TrainViewProps) {
     { value: null, label: t("start.first") },
     ...LATE_STARTS.map((stage) => ({ value: stage, label: words.stage(stage) }))
   ];
+  // A preset starts at a tap, so the choice comes before it. Locked, it stays out of the way.
+  const mayChooseStart = useAccount().allows("laterStageStart");
+  const startChoice = (
+    <LockedControl feature="laterStageStart" label={t("start.locked")}>
+      <FieldFrame label={t("start.label")}>
+        <Choices label={t("start.label")} options={starts} value={from} onChange={setFrom} />
+      </FieldFrame>
+    </LockedControl>
+  );
 
   return (
     <Screen inTabs title={t("common:tabs.train")}>
@@ -35,6 +45,7 @@ export function TrainView({ latestRun, starter, onOpen }: TrainViewProps) {
       <AppText variant="heading" role="heading">
         {t("newRun")}
       </AppText>
+      {mayChooseStart && startChoice}
       {starter.obstacle === "simulating" ? (
         <Spinner message={t("start.playing")} />
       ) : (
@@ -48,14 +59,22 @@ export function TrainView({ latestRun, starter, onOpen }: TrainViewProps) {
           ))}
         </Row>
       )}
-      <LockedControl feature="laterStageStart" label={t("start.locked")}>
-        <FieldFrame label={t("start.label")}>
-          <Choices label={t("start.label")} options={starts} value={from} onChange={setFrom} />
-        </FieldFrame>
-      </LockedControl>
-      <Row align="stretch">
-        <Button fill kind="secondary" icon="grid" label={t("scenario")} onPress={() => onOpen("/scenario")} />
-        <Button fill kind="secondary" icon="target" label={t("drill")} onPress={() => onOpen("/drill")} />
+      {!mayChooseStart && startChoice}
+      <Row wrap align="stretch">
+        <Button
+          style={GROW}
+          kind="secondary"
+          icon="grid"
+          label={t("scenario")}
+          onPress={() => onOpen("/scenario")}
+        />
+        <Button
+          style={GROW}
+          kind="secondary"
+          icon="target"
+          label={t("drill")}
+          onPress={() => onOpen("/drill")}
+        />
       </Row>
       {latestRun?.finish && (
         <OptionCard icon="trophy" title={t("lastRun")} onPress={() => onOpen("/run-summary")} />
@@ -64,3 +83,5 @@ export function TrainView({ latestRun, starter, onOpen }: TrainViewProps) {
     </Screen>
   );
 }
+
+const GROW = { flexGrow: 1 };
