@@ -1,4 +1,4 @@
-import { replayHand, type HandAction, type TableSetup } from "@trainer/engine/betting";
+import { replayHand, unplayedHand, type HandAction, type TableSetup } from "@trainer/engine/betting";
 import type { CardText } from "@trainer/engine/cards";
 
 interface HandQuestion extends TableSetup {
@@ -10,9 +10,7 @@ interface HandQuestion extends TableSetup {
 export function answerHand({ stacks, holeCards, actions, ...sameNames }: HandQuestion): object {
   const [hero, ...opponentCards] = holeCards.map((cards, seat) => ({ seat, cards: cards ?? [] }));
   const { next, potByStreet, finalStacks } = replayHand({
-    straddle: 0,
-    rake: 0,
-    pickedWinners: [],
+    ...unplayedHand(),
     tournament: null,
     ...sameNames,
     stacks: stacks.map((chips, seat) => ({ seat, chips })),

@@ -42,6 +42,20 @@ export interface HandLog {
   tournament: TournamentContext | null;
 }
 
+/** The rest of a hand that has a table and blinds, but no straddle, rake, card or action yet. */
+export const unplayedHand = (): Pick<
+  HandLog,
+  "straddle" | "rake" | "holeCards" | "opponentCards" | "board" | "actions" | "pickedWinners"
+> => ({
+  straddle: 0,
+  rake: 0,
+  holeCards: [],
+  opponentCards: [],
+  board: [],
+  actions: [],
+  pickedWinners: []
+});
+
 /** By seat: both hole cards, or null where they are not known. */
 export function handsBySeat({ stacks, heroSeat, holeCards, opponentCards }: HandLog): (CardText[] | null)[] {
   return stacks.map((_, seat) => {

@@ -31,3 +31,5 @@ export interface TableSetup {
   /** A live third blind from the seat after the big blind; 0 or absent for none. */
   straddle?: number;
 }
+
+export const isAggressive = ({ type }: Move): boolean => type === "bet" || type === "raise";

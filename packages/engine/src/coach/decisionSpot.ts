@@ -1,7 +1,9 @@
 import {
   bettingAfter,
+  effectiveWager,
   legalMoves,
   potOdds,
+  rivalsOf,
   toHandAction,
   toMove,
   type BettingState,
@@ -11,7 +13,6 @@ import {
   type PotOdds
 } from "../betting";
 import { readTable } from "../opponents";
-import { liveSeats } from "../solver";
 import type { Play } from "./findings";
 
 /** One of the hero's turns, and what the hero did with it. */
@@ -30,22 +31,17 @@ export interface DecisionSpot extends PotOdds {
 export function spotAt(log: HandLog, actionIndex: number): DecisionSpot {
   const stacks = readTable(log).setup.stacks.map((chips, seat) => ({ seat, chips }));
   const state = bettingAfter({ ...log, stacks }, actionIndex);
-  const legal = legalMoves(state);
-  const rivals = liveSeats(state).filter((seat) => seat !== log.heroSeat);
-  const rivalReach = Math.max(...rivals.map((seat) => state.stacks[seat] + state.wagers[seat]));
   return {
     ...potOdds(state),
     log,
     actionIndex,
     state,
-    legal,
+    legal: legalMoves(state),
     move: toMove(state, log.actions[actionIndex]),
-    rivals,
-    reach: Math.min(legal.maxTo, rivalReach)
+    rivals: rivalsOf(state, log.heroSeat),
+    reach: effectiveWager(state)
   };
 }
-
-export const isAggressive = ({ type }: Move): boolean => type === "bet" || type === "raise";
 
 function playOf({ state }: DecisionSpot, move: Move): Play {
   const { type, amount } = toHandAction(state, move);

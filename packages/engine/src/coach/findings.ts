@@ -24,6 +24,7 @@ export const ASSESSMENT_OF = {
   valueBet: "good",
   semiBluff: "good",
   nothingToBet: "good",
+  checkToRaiser: "good",
   slowPlay: "close",
   missedValue: "mistake",
   costlyBluff: "mistake",

@@ -1,9 +1,9 @@
-import { bigBlindSeat, smallBlindSeat } from "../betting";
+import { bigBlindSeat, isAggressive, smallBlindSeat } from "../betting";
 import { classIndex, className, classOf, parseCard, RANKS } from "../cards";
 import { preflopPolicyAt } from "../opponents";
 import type { PreflopAction, Reference } from "../scenarios";
 import type { AllInVerdict } from "../solver";
-import { calling, givingUp, isAggressive, raising, type DecisionSpot } from "./decisionSpot";
+import { calling, givingUp, raising, type DecisionSpot } from "./decisionSpot";
 import type { Finding, FoundLeak, Play } from "./findings";
 import type { HandWorth } from "./judgePrice";
 
@@ -13,6 +13,8 @@ const OVERSIZED_TIMES = 3;
 const DEEPEST_FAIR_SHOVE_BB = 25;
 /** An action taken at least this often, here or one kicker away, is at the edge of the range. */
 const EDGE_SHARE = 0.25;
+/** With stacks this many times the call, any pair is paid enough when it flops a set. */
+const SET_MINING_TIMES = 15;
 
 /** A raise that covers every rival is a shove, whatever the hero keeps behind. */
 function playedAction({ move, reach }: DecisionSpot): PreflopAction {
@@ -47,10 +49,14 @@ function neighbourOf(handClass: number, step: 1 | -1): number {
 }
 
 /** Whether the reference, which disagrees about folding this hand, agrees about the one next to it. */
-function isAtEdge({ log, actionIndex, move }: DecisionSpot): boolean {
+function isAtEdge({ log, actionIndex, move, reach, toCall }: DecisionSpot): boolean {
   const { fold } = preflopPolicyAt(log, () => "solid")(actionIndex, log.heroSeat);
   const handClass = classOf(parseCard(log.holeCards[0]), parseCard(log.holeCards[1]));
+  const [high, low] = className(handClass);
+  if (high === low && move.type === "call" && reach >= SET_MINING_TIMES * toCall) return true;
   const didFold = move.type === "fold";
+  // Where the reference plays nothing else, aces are still no near thing.
+  if (didFold && high + low === "AA") return false;
   const neighbour = neighbourOf(handClass, didFold ? -1 : 1);
   return neighbour >= 0 && (didFold ? fold[neighbour] : 1 - fold[neighbour]) >= EDGE_SHARE;
 }

@@ -1,6 +1,7 @@
 import {
   bettingAfter,
   heroDecisions,
+  isAggressive,
   MIN_SEATS,
   positionOfSeat,
   positionsFor,
@@ -18,7 +19,6 @@ import {
   type LineAction,
   type Scenario
 } from "../scenarios";
-import { isAggressive } from "./decisionSpot";
 
 const inBigBlinds = (chips: number, { bigBlind }: HandLog): number =>
   Math.round((10 * chips) / bigBlind) / 10;

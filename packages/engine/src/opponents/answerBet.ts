@@ -1,6 +1,5 @@
-import { potOdds, type Move, type Street } from "../betting";
+import { effectiveWager, potOdds, type Move, type Street } from "../betting";
 import { STRONG_DRAW_OUTS } from "./boardRead";
-import { effectiveWager } from "./line";
 import { rangeOfSeat } from "./plausibleRange";
 import { wager, type PostflopSpot } from "./postflopSpot";
 import { scaleOdds } from "./ranges";

@@ -1,6 +1,6 @@
-import { potOdds } from "../betting";
+import { effectiveWager, potOdds } from "../betting";
 import { CLASS_COUNT, classShape } from "../cards";
-import { effectiveWager, hasPosition } from "./line";
+import { hasPosition } from "./line";
 import type { PreflopSpot } from "./preflopSpot";
 import { emptyRange, equitiesAgainst, rangeFrom } from "./ranges";
 import { lossWeight } from "./tableRead";

@@ -1,4 +1,4 @@
-import { BOARD_SIZES, type HandLog } from "../betting";
+import { BOARD_SIZES, rivalsOf, type HandLog } from "../betting";
 import {
   cardOf,
   classOf,
@@ -14,7 +14,7 @@ import {
 } from "../cards";
 import { equityAgainstCombos } from "../equity";
 import type { Sliced } from "../slices";
-import { followLine, rivalsOf } from "./line";
+import { followLine } from "./line";
 import { boardOn, rangeOfSeat } from "./plausibleRange";
 import { NO_HANDS } from "./ranges";
 import { readTable } from "./tableRead";

@@ -1,5 +1,6 @@
 import {
   applyMove,
+  effectiveWager,
   startBetting,
   toMove,
   type BettingState,
@@ -9,11 +10,15 @@ import {
 } from "../betting";
 import type { TableRead } from "./tableRead";
 
+const OVERBET_SHOVE_POTS = 1.5;
+
 /** An action, with what an onlooker notes about it. */
 export interface Step extends Move {
   street: Street;
   seat: number;
   allIn: boolean;
+  /** An all-in bet that puts far more than the pot at stake. */
+  isOverbetShove: boolean;
   /** The pot, the wager to match and the street's bets and raises, all before the move. */
   pot: number;
   currentBet: number;
@@ -38,26 +43,12 @@ export function followLine(table: TableRead, actions: HandAction[]): Line {
     const { type, to } = toMove(state, action);
     const { street, pot, currentBet, raiseCount } = state;
     key += `${type}${to} `;
-    applyMove(state, { type, to });
     const allIn = action.type === "allin";
-    return { type, to, street, seat: action.seat, allIn, pot, currentBet, raiseCount, key };
+    const isOverbetShove = allIn && type === "bet" && effectiveWager(state) > OVERBET_SHOVE_POTS * pot;
+    applyMove(state, { type, to });
+    return { type, to, street, seat: action.seat, allIn, isOverbetShove, pot, currentBet, raiseCount, key };
   });
   return { table, actions, steps, state, key };
-}
-
-/** The other seats that have not folded. */
-export function rivalsOf({ folded }: BettingState, seat: number): number[] {
-  const rivals: number[] = [];
-  for (let other = 0; other < folded.length; other++)
-    if (other !== seat && !folded[other]) rivals.push(other);
-  return rivals;
-}
-
-/** The largest wager on this street that the seat to act could make and one of `rivals` could match. */
-export function effectiveWager({ toAct, stacks, wagers }: BettingState, rivals: number[]): number {
-  let deepest = 0;
-  for (const rival of rivals) deepest = Math.max(deepest, stacks[rival] + wagers[rival]);
-  return Math.min(stacks[toAct] + wagers[toAct], deepest);
 }
 
 /** Whether the seat to act comes after all of `rivals` once there is a flop. */

@@ -35,8 +35,10 @@ function narrowByBet({ combos, weights }: ComboRange, step: Step, board: BoardRe
     return appeal;
   });
   if (valueWeight === 0) return;
+  // Bluffs are cheap early only while later bets can back them up.
   const bluffRatio =
-    (BLUFF_RATIOS[step.street] * (0.5 + 0.5 * Math.min(1, size))) / (1 + 2 * step.raiseCount);
+    (BLUFF_RATIOS[step.isOverbetShove ? "river" : step.street] * (0.5 + 0.5 * Math.min(1, size))) /
+    (1 + 2 * step.raiseCount);
   const bluffRate = (valueWeight * bluffRatio) / bluffWeight;
   bluffAppeal.forEach((appeal, index) => {
     if (appeal > 0) weights[index] *= Math.min(1, appeal * bluffRate);

@@ -1,9 +1,9 @@
-import { legalMoves, type LegalMoves, type Move } from "../betting";
+import { effectiveWager, legalMoves, rivalsOf, type LegalMoves, type Move } from "../betting";
 import { randomUnit, seededRandom, type Card, type RandomSource } from "../cards";
 import { runToEnd } from "../slices";
 import type { BoardRead } from "./boardRead";
 import { equityAgainstCombos } from "../equity";
-import { effectiveWager, hasPosition, rivalsOf, type Line } from "./line";
+import { hasPosition, type Line } from "./line";
 import { boardOn, rangeOfSeat } from "./plausibleRange";
 import { scaleOdds } from "./ranges";
 import { neatWager } from "./sizing";

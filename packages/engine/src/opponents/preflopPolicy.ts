@@ -1,13 +1,13 @@
 import { NOBODY, toHandAction, type HandLog } from "../betting";
 import { rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
-import type { PolicyAt } from "../solver";
+import { PUSH_FOLD_BB, type PolicyAt } from "../solver";
 import { followLine, type Line, type Step } from "./line";
 import { sizeUp, type PreflopSpot } from "./preflopSpot";
 import { isSolved, raisedPolicy, solvedCallPolicy } from "./raisedPot";
 import { ALL_HANDS, bestOpeners, NO_HANDS, policyFrom, rangeFrom, scaleOdds, strongestHands } from "./ranges";
 import { TRAITS, type PlayStyle } from "./styles";
 import { readTable, remembered, type TableRead } from "./tableRead";
-import { PUSH_FOLD_BB, unraisedPolicy } from "./unraisedPot";
+import { unraisedPolicy } from "./unraisedPot";
 
 /** Solid play is taken never to make a move that it makes with less than this share of hands. */
 const NEVER = 0.004;

@@ -1,6 +1,6 @@
-import { legalMoves, type LegalMoves } from "../betting";
+import { effectiveWager, legalMoves, rivalsOf, type LegalMoves } from "../betting";
 import type { ClassWeights } from "../cards";
-import { effectiveWager, rivalsOf, type Line } from "./line";
+import type { Line } from "./line";
 import type { Traits } from "./styles";
 
 /** A preflop decision, as the seat to act sizes it up. */

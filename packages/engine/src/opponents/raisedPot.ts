@@ -1,7 +1,8 @@
+import { effectiveWager } from "../betting";
 import { COMBO_COUNT, comboCount, rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
 import { CLASSES_BY_STRENGTH } from "../solver";
 import { callValues } from "./callValue";
-import { effectiveWager, hasPosition } from "./line";
+import { hasPosition } from "./line";
 import { BLUFFING_CLASSES } from "./openingOrder";
 import type { PreflopSpot } from "./preflopSpot";
 import { equitiesAgainst, handsAbove, NO_HANDS, policyFrom, resizeRange } from "./ranges";

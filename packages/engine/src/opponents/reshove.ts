@@ -1,5 +1,5 @@
+import { effectiveWager } from "../betting";
 import { CLASS_COUNT, rangeShare, type ClassWeights } from "../cards";
-import { effectiveWager } from "./line";
 import type { PreflopSpot } from "./preflopSpot";
 import { bestShoves, emptyRange, equitiesAgainst, handsAbove, scaleOdds, strongestHands } from "./ranges";
 import { lossWeight } from "./tableRead";

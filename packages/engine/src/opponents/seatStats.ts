@@ -1,5 +1,7 @@
 import {
   applyMove,
+  effectiveWager,
+  isAggressive,
   setupOf,
   startBetting,
   toMove,
@@ -7,7 +9,6 @@ import {
   type HandLog,
   type Move
 } from "../betting";
-import { effectiveWager, rivalsOf } from "./line";
 
 /** The styles hardly ever raise to this many times the pot before the flop. */
 const OVERBET_POTS = 8;
@@ -48,7 +49,7 @@ export const NO_STATS: SeatStats = {
 };
 
 const isOverbet = (state: BettingState, { to }: Move): boolean =>
-  Math.min(to, effectiveWager(state, rivalsOf(state, state.toAct))) > OVERBET_POTS * state.pot;
+  Math.min(to, effectiveWager(state)) > OVERBET_POTS * state.pot;
 
 /** Each seat's counts for one finished hand. */
 export function statsOfHand(log: HandLog): SeatStats[] {
@@ -57,12 +58,11 @@ export function statsOfHand(log: HandLog): SeatStats[] {
   for (const action of log.actions) {
     const move = toMove(state, action);
     const own = stats[action.seat];
-    const isAggressive = move.type === "bet" || move.type === "raise";
     if (action.street === "preflop") {
-      if (isAggressive || move.type === "call") own.entered = 1;
-      if (isAggressive) own.raisedPreflop = 1;
-      if (isAggressive && isOverbet(state, move)) own.overbetPreflop = 1;
-    } else if (isAggressive) own.postflopBets++;
+      if (isAggressive(move) || move.type === "call") own.entered = 1;
+      if (isAggressive(move)) own.raisedPreflop = 1;
+      if (isAggressive(move) && isOverbet(state, move)) own.overbetPreflop = 1;
+    } else if (isAggressive(move)) own.postflopBets++;
     else if (move.type === "call") own.postflopCalls++;
     applyMove(state, move);
   }

@@ -1,5 +1,5 @@
 import { comboCount, rangeShare, type ClassWeights, type PreflopPolicy } from "../cards";
-import { CLASSES_BY_SHOVE_VALUE } from "../solver";
+import { CLASSES_BY_SHOVE_VALUE, PUSH_FOLD_BB } from "../solver";
 import { hasPosition } from "./line";
 import type { PreflopSpot } from "./preflopSpot";
 import {
@@ -15,8 +15,6 @@ import {
 import { neatWager } from "./sizing";
 import { lossWeight } from "./tableRead";
 
-/** At this depth or less, a player who is first in shoves or folds. */
-export const PUSH_FOLD_BB = 15;
 const SHOVE_OVER_LIMPERS_BB = 20;
 /** Below this depth an open is a minimum raise, and speculative hands lose their worth. */
 const SHALLOW_BB = 25;

@@ -8,7 +8,6 @@ import {
   type Move
 } from "../betting";
 import {
-  cardText,
   classOf,
   deckWithout,
   parseCard,
@@ -18,6 +17,7 @@ import {
   type RandomSource
 } from "../cards";
 import { chooseMove, preflopPolicyAt, readTable } from "../opponents";
+import { seenByHero } from "../tournament";
 
 const MOST_REDEALS = 400;
 
@@ -59,13 +59,5 @@ export function finishDrill(log: HandLog, heroMove: Move, random: RandomSource):
     };
     move = chooseMove(view, "solid", random);
   }
-
-  const isShowdown = state.liveCount > 1;
-  const shown = log.stacks.filter(({ seat }) => isShowdown && !state.folded[seat] && seat !== log.heroSeat);
-  return {
-    ...log,
-    actions,
-    opponentCards: shown.map(({ seat }) => ({ seat, cards: holeCards[seat].map(cardText) })),
-    board: board.slice(0, BOARD_SIZES[isShowdown ? "river" : state.street]).map(cardText)
-  };
+  return seenByHero({ opening: log, holeCards, board }, actions);
 }

@@ -1,5 +1,6 @@
 import { positionsFor, STAGES, type Stage } from "../betting";
 import { randomBelow, type RandomSource } from "../cards";
+import { PUSH_FOLD_BB } from "../solver";
 import type { LineAction, Scenario } from "./scenario";
 import { scenarioFaults } from "./scenarioFaults";
 
@@ -13,7 +14,6 @@ const USUAL_STACKS: Record<Stage, [number, number]> = {
   FinalTable: [5, 35],
   HeadsUp: [5, 30]
 };
-const DEEPEST_SHOVE_BB = 15;
 
 function drawScenario(random: RandomSource): Scenario {
   const pick = <Item>(items: readonly Item[]): Item => items[randomBelow(random, items.length)];
@@ -27,7 +27,7 @@ function drawScenario(random: RandomSource): Scenario {
   const actionLine: LineAction[] = [];
   if (hero > 0 && pick([true, false])) {
     const raiser = randomBelow(random, hero);
-    const type = stacks[raiser] <= DEEPEST_SHOVE_BB ? "shove" : "open";
+    const type = stacks[raiser] <= PUSH_FOLD_BB ? "shove" : "open";
     actionLine.push({ position: positions[raiser], type, sizeBb: null });
   }
   const [heroStackBb] = stacks.splice(hero, 1);

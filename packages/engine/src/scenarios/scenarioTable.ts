@@ -1,4 +1,4 @@
-import { positionsFor, type HandLog, type Stage } from "../betting";
+import { positionsFor, unplayedHand, type HandLog, type Stage } from "../betting";
 import { payoutsOf, PRESETS, type Preset } from "../tournament";
 import type { Scenario } from "./scenario";
 
@@ -36,13 +36,7 @@ export function scenarioTable(scenario: Scenario): HandLog {
     bigBlind: DRILL_BIG_BLIND,
     ante: DRILL_BIG_BLIND,
     anteType: "bigBlind",
-    straddle: 0,
-    rake: 0,
-    holeCards: [],
-    opponentCards: [],
-    board: [],
-    actions: [],
-    pickedWinners: [],
+    ...unplayedHand(),
     tournament: {
       stage,
       playersLeft: playersLeftAt(stage, preset, tableMax),

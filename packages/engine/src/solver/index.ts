@@ -1,7 +1,7 @@
 export { CLASSES_BY_SHOVE_VALUE, CLASSES_BY_STRENGTH, topRange } from "./classOrders";
 export { equityVsRange, preflopEquity } from "./preflopEquity";
 export { prepareTables } from "./prepareTables";
-export { postBlinds, type PushFoldSpot } from "./pushFold/spot";
+export { postBlinds, PUSH_FOLD_BB, type PushFoldSpot } from "./pushFold/spot";
 export { preparePushFold, type PushFoldStrategy } from "./pushFold/strategy";
 export { allInLuck, type AllInLuck } from "./verdicts/allInLuck";
 export { allInPrice, type AllInPrice } from "./verdicts/allInPrice";

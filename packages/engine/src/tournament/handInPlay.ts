@@ -3,15 +3,18 @@ import {
   BOARD_SIZES,
   moveFault,
   NOBODY,
+  rivalsOf,
   toHandAction,
+  unplayedHand,
   type BettingState,
+  type HandAction,
   type HandLog,
   type Move
 } from "../betting";
 import { cardText, drawCards, type Card, type RandomSource } from "../cards";
 import { otherStacksOf, playersLeftIn, seatedPlayers, stageOfField } from "./field";
 import { averageStackOf, blindsAt, payoutsOf, presetById } from "./presets";
-import type { RunState } from "./runState";
+import type { Deal, RunState } from "./runState";
 import { nextButton, occupiedChairs } from "./seating";
 
 type HandInPlay = NonNullable<RunState["hand"]>;
@@ -50,13 +53,7 @@ export function dealHand(run: RunState, random: RandomSource): RunState {
     heroSeat: players.findIndex(({ id }) => id === run.heroId),
     ...blindsAt(preset, run.clock),
     anteType: "bigBlind",
-    straddle: 0,
-    rake: 0,
-    holeCards: [],
-    opponentCards: [],
-    board: [],
-    actions: [],
-    pickedWinners: [],
+    ...unplayedHand(),
     tournament: {
       stage: stageOfField(run),
       playersLeft,
@@ -90,19 +87,23 @@ const isShowdown = ({ toAct, liveCount }: BettingState): boolean => toAct === NO
 export const faceUpBoard = (board: Card[], betting: BettingState): Card[] =>
   isShowdown(betting) ? board : board.slice(0, BOARD_SIZES[betting.street]);
 
-/** The hand in play as the hero sees it: the board so far, and opponents' cards only at a showdown. */
-export function handLogOf(run: RunState): HandLog {
-  const { deal, actions } = handOf(run);
-  const { opening, holeCards } = deal;
-  const betting = bettingOf(run);
-  const shown = opening.stacks.filter(
-    ({ seat }) => isShowdown(betting) && !betting.folded[seat] && seat !== opening.heroSeat
-  );
+/** A dealt hand as the hero sees it: the board so far, and opponents' cards only at a showdown. */
+export function seenByHero(
+  { opening, holeCards, board }: Omit<Deal, "chairs">,
+  actions: HandAction[]
+): HandLog {
+  const betting = bettingAfter({ ...opening, actions }, actions.length);
+  const shown = isShowdown(betting) ? rivalsOf(betting, opening.heroSeat) : [];
   return {
     ...opening,
     actions,
     holeCards: holeCards[opening.heroSeat].map(cardText),
-    opponentCards: shown.map(({ seat }) => ({ seat, cards: holeCards[seat].map(cardText) })),
-    board: faceUpBoard(deal.board, betting).map(cardText)
+    opponentCards: shown.map((seat) => ({ seat, cards: holeCards[seat].map(cardText) })),
+    board: faceUpBoard(board, betting).map(cardText)
   };
+}
+
+export function handLogOf(run: RunState): HandLog {
+  const { deal, actions } = handOf(run);
+  return seenByHero(deal, actions);
 }

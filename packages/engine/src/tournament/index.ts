@@ -1,6 +1,6 @@
 export { stacksOf } from "./field";
 export { abandonRun, finishHand, followAnotherSeat } from "./finishHand";
-export { bettingOf, dealHand, handLogOf, playHeroMove, turnOf, type RunTurn } from "./handInPlay";
+export { bettingOf, dealHand, handLogOf, playHeroMove, seenByHero, turnOf, type RunTurn } from "./handInPlay";
 export { mistakeCostOf, summarizeRun, type RunSummary } from "./history";
 export { botMove, playOpponentMove } from "./opponentTurn";
 export { BUY_IN, payoutsOf, PRESET_IDS, presetById, PRESETS } from "./presets";

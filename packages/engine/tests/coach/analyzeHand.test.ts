@@ -53,6 +53,18 @@ describe("before the flop", () => {
     assert.match(opens.join(), /^(good,)+close(,mistake)+$/);
   });
 
+  test("folding aces is a mistake even where the reference plays nothing else", () => {
+    const actions = "raise 250, raise 800, allin, fold, fold, fold";
+    const fold = lastOf({ stacks: seats(6, 10_000), heroSeat: 2, hands: [null, null, "AsAd"], actions });
+    assert.equal(fold.assessment, "mistake");
+  });
+
+  test("calling with a small pair is no mistake when stacks are deep enough to win with a set", () => {
+    const overcall = (chips) =>
+      lastOf({ stacks: seats(6, chips), hands: ["4s4d"], actions: "raise 250, call, fold, call" });
+    assert.deepEqual([overcall(10_000).assessment, overcall(2_500).assessment], ["close", "mistake"]);
+  });
+
   test("a shove of 100 big blinds is a sizing mistake, and of 10 is not", () => {
     assert.deepEqual(gist(underTheGun("QhQd", "allin")), ["mistake", "oversized", "raise", "betSizing"]);
     assert.notEqual(underTheGun("QhQd", "allin", 1_000).assessment, "mistake");
@@ -118,6 +130,46 @@ describe("after the flop", () => {
       "check",
       "badBluff"
     ]);
+  });
+
+  /** The button opens and the big blind calls. */
+  const singleRaised = (heroSeat, cards, board, actions) =>
+    lastOf({
+      stacks: seats(3, 10_000),
+      heroSeat,
+      hands: [...seats(heroSeat, null), cards],
+      board,
+      actions: `raise 250, fold, call, ${actions}`
+    });
+
+  test("a flopped set is rightly checked to the raiser, and wrongly shoved for many times the pot", () => {
+    assert.deepEqual(gist(singleRaised(2, "7s7d", "Kh7c2d", "check")), ["good", "checkToRaiser", null, null]);
+    assert.deepEqual(gist(singleRaised(0, "7s7d", "Kh7c2d", "check, allin")), [
+      "mistake",
+      "oversized",
+      "bet",
+      "betSizing"
+    ]);
+  });
+
+  test("raising a bluff-catcher is no value bet, and raising the lowest draw no sound semi-bluff", () => {
+    const twoBarrels = "check, bet 300, call, check, bet 800, call, bet 2000, raise 5000";
+    assert.equal(singleRaised(0, "KsQs", "Kh9d4c7s2h", twoBarrels).assessment, "unjudged");
+    assert.equal(singleRaised(0, "9s9h", "Kh9d4c7s2h", twoBarrels).reason, "valueBet");
+    const turnRaise = "check, check, bet 500, raise 1500";
+    assert.equal(singleRaised(0, "3d2h", "KhKc9h5h", turnRaise).assessment, "unjudged");
+    assert.equal(singleRaised(0, "6h5h", "Kh7h4c2d", turnRaise).reason, "semiBluff");
+  });
+
+  test("ace-high is no call of a flop shove for three times the pot, and top pair is", () => {
+    const call = (cards) =>
+      lastOf({
+        stacks: seats(3, 1_500),
+        hands: [cards],
+        board: "Kh7c2d",
+        actions: "raise 200, fold, call, allin, allin"
+      });
+    assert.deepEqual([call("AsQs").assessment, call("KsQs").assessment], ["mistake", "good"]);
   });
 
   test("cards that came later change nothing", () => {

@@ -1,5 +1,8 @@
 import { startBetting, type AnteType, type BettingState } from "../../betting";
 
+/** At this depth or less, a player who is first in shoves or folds. Deeper, a small raise is too good an option. */
+export const PUSH_FOLD_BB = 15;
+
 export interface PushFoldSpot {
   /** In preflop order, before posting: the last is the big blind. */
   stacks: number[];

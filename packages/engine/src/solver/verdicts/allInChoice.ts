@@ -1,8 +1,5 @@
-import { legalMoves, type BettingState, type Move } from "../../betting";
-import { liveSeats } from "../showdowns";
-
-/** Deeper than this, a small raise is too good an option for shove or fold to be the question. */
-const DEEPEST_SHOVE_BB = 15;
+import { effectiveWager, legalMoves, type BettingState, type Move } from "../../betting";
+import { PUSH_FOLD_BB } from "../pushFold/spot";
 
 /** A decision between folding and playing for stacks. */
 export interface AllInChoice {
@@ -21,17 +18,11 @@ export function facesAllIn(state: BettingState): boolean {
   return state.raiseCount > 0 && callAmount > 0 && (isBetAllIn || callTo === maxTo);
 }
 
-/** The largest wager that any of the other live seats could make. */
-function rivalReach(state: BettingState): number {
-  const rivals = liveSeats(state).filter((seat) => seat !== state.toAct);
-  return Math.max(...rivals.map((seat) => state.stacks[seat] + state.wagers[seat]));
-}
-
 /** The choice that the seat to act made with this move, or null if it was not one of folding or playing for stacks. */
 export function allInChoiceOf(state: BettingState, move: Move, isFirstIn: boolean): AllInChoice | null {
   const { canFold, callTo, maxTo, raiseType } = legalMoves(state);
-  const effectiveStack = Math.min(maxTo, rivalReach(state));
-  const isShortFirstIn = isFirstIn && canFold && effectiveStack <= DEEPEST_SHOVE_BB * state.bigBlind;
+  const effectiveStack = effectiveWager(state);
+  const isShortFirstIn = isFirstIn && canFold && effectiveStack <= PUSH_FOLD_BB * state.bigBlind;
   if (!isShortFirstIn && !facesAllIn(state)) return null;
 
   const kind = isShortFirstIn ? "shove" : "call";

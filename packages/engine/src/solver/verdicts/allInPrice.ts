@@ -1,5 +1,13 @@
-import { bettingAfter, legalMoves, potOdds, settle, type BettingState, type HandLog } from "../../betting";
-import { liveSeats, withStakesIn } from "../showdowns";
+import {
+  bettingAfter,
+  legalMoves,
+  potOdds,
+  rivalsOf,
+  settle,
+  type BettingState,
+  type HandLog
+} from "../../betting";
+import { withStakesIn } from "../showdowns";
 import { facesAllIn } from "./allInChoice";
 import { priceHand, type PricedHand } from "./pricedHand";
 
@@ -16,9 +24,7 @@ const NO_GAIN = 1e-7;
 
 function equityNeededUnderIcm(state: BettingState, { prizeOf }: PricedHand): number | null {
   const { toAct: hero, stacks, wagers, currentBet } = state;
-  const rivals = liveSeats(state).filter(
-    (seat) => seat !== hero && (stacks[seat] === 0 || wagers[seat] === currentBet)
-  );
+  const rivals = rivalsOf(state, hero).filter((seat) => stacks[seat] === 0 || wagers[seat] === currentBet);
   const stakes = state.contributions.slice();
   stakes[hero] += legalMoves(state).callAmount;
 

@@ -1,7 +1,6 @@
-import { bettingAfter, toMove, type BettingState, type HandLog } from "../../betting";
+import { bettingAfter, rivalsOf, toMove, type BettingState, type HandLog } from "../../betting";
 import { CLASS_COUNT, hasKnownSuit, parseCard, seededRandom } from "../../cards";
 import type { Sliced } from "../../slices";
-import { liveSeats } from "../showdowns";
 import { allInChoiceOf, type AllInChoice } from "./allInChoice";
 import { valueChoices, type ChoiceValues } from "./playOuts";
 import { decisionsIfAllFold, playTree, type PlayNode } from "./playTree";
@@ -57,8 +56,7 @@ function rangesToShow(
   ifAllIn: PlayNode
 ): AllInVerdict["ranges"] {
   const decisions = kind === "shove" ? decisionsIfAllFold(ifAllIn) : [];
-  const rivals = liveSeats(state).filter((seat) => seat !== state.toAct);
-  return rivals.flatMap((seat) => {
+  return rivalsOf(state, state.toAct).flatMap((seat) => {
     const decision = decisions.find((node) => node.seat === seat);
     if (kind === "call" && shown[seat] === null && state.stacks[seat] > 0) return [];
     const [first] = decision?.options ?? [];
