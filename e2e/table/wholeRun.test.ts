@@ -3,19 +3,11 @@ import { test } from "node:test";
 
 import { createUser, openSignedIn } from "../support/accounts";
 import { startSuite } from "../support/suite";
-import { button, HAND_OVER, heroSeat, playHandOut, see } from "./playing";
+import { button, HAND_OVER, heroSeat, playHandOut, recordsOf, see } from "./playing";
 import { storedSitting } from "./storedRun";
 
 const app = await startSuite();
 const SHOVE = /^(Call [\d,]+|All-in [\d,]+|Tap again.*|Skip to the end)$/;
-
-async function recordsOf(user, kind, count) {
-  for (;;) {
-    const records = (await user.pullAll()).edits.filter((edit) => edit.kind === kind);
-    if (records.length >= count) return records.map(({ record }) => record);
-    await new Promise((resolve) => setTimeout(resolve, 200));
-  }
-}
 
 test(
   "a run is played to its summary, recorded, and its biggest hand saved once",

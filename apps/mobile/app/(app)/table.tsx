@@ -1,5 +1,4 @@
 import { Redirect, useIsFocused } from "expo-router";
-import { useDeferredValue } from "react";
 
 import { useSitting } from "@/hooks/table/useSitting";
 import { PendingScreen } from "@/screens/table/PendingScreen";
@@ -9,8 +8,7 @@ import { goBack } from "@/utilities/goBack";
 const leave = () => goBack("/");
 
 export default function TableRoute() {
-  // A tap is answered first, and the table is redrawn in a render that yields to the next one.
-  const { value: sitting, isLoading, writeFailed } = useDeferredValue(useSitting());
+  const { value: sitting, isLoading, writeFailed } = useSitting();
   const isCovered = !useIsFocused();
   if (isLoading) return <PendingScreen />;
   if (sitting?.run.state !== "Active") return <Redirect href="/run-summary" />;

@@ -1,8 +1,9 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { type ReactNode, createContext, useContext, useState } from "react";
+import { type ReactNode, createContext, useContext, useEffect, useState } from "react";
 
 import { useAccountLanguage } from "@/hooks/account/useAccountLanguage";
 import { useSyncTriggers } from "@/hooks/sync/useSyncTriggers";
+import { resumeVerdicts } from "@/services/owedVerdicts";
 import type { Workspace } from "@/services/workspace";
 
 const WorkspaceContext = createContext<Workspace | null>(null);
@@ -18,6 +19,7 @@ export function WorkspaceProvider({ workspace, children }: { workspace: Workspac
   );
   useSyncTriggers(workspace);
   useAccountLanguage(workspace);
+  useEffect(() => void resumeVerdicts(workspace), [workspace]);
   return (
     <WorkspaceContext value={workspace}>
       <QueryClientProvider client={queries}>{children}</QueryClientProvider>

@@ -4,6 +4,7 @@ import {
   type PushAnswer,
   type RecordEdit,
   type RecordKind,
+  type RecordOf,
   recordEditSchema
 } from "@trainer/shared/schemas";
 
@@ -33,6 +34,12 @@ export class RecordStore {
     return this.lists.get(kind) as RecordList<Kind>;
   }
 
+  /** One record, without reading the rest of its kind. */
+  async find<Kind extends RecordKind>(kind: Kind, id: string): Promise<RecordOf<Kind> | undefined> {
+    const latest = await this.change(() => this.readLatest(kind, id));
+    return latest?.deleted ? undefined : (latest as RecordOf<Kind> | undefined);
+  }
+
   /** Queues the edit that `decide` makes of a record's latest version. Nothing else changes meanwhile. */
   edit(
     kind: RecordKind,
@@ -40,9 +47,7 @@ export class RecordStore {
     decide: (latest: RecordEdit["record"] | undefined) => RecordEdit | null
   ): Promise<void> {
     return this.change(async () => {
-      const path = pathOf(kind, id);
-      const latest = this.queue.find(path)?.edit ?? (await this.readSynced(path));
-      const edit = decide(latest?.record);
+      const edit = decide(await this.readLatest(kind, id));
       if (!edit) return;
       await this.queue.put([{ edit, refusal: null }]);
       this.show([edit]);
@@ -95,7 +100,7 @@ export class RecordStore {
     }
   }
 
-  private change(task: () => Promise<void>): Promise<void> {
+  private change<Result>(task: () => Promise<Result>): Promise<Result> {
     return this.inTurn(() => this.queue.load().then(task));
   }
 
@@ -116,9 +121,12 @@ export class RecordStore {
     return overlaid(values);
   }
 
-  private async readSynced(path: string): Promise<RecordEdit | null> {
+  private async readLatest(kind: RecordKind, id: string): Promise<RecordEdit["record"] | undefined> {
+    const path = pathOf(kind, id);
+    const queued = this.queue.find(path);
+    if (queued) return queued.edit.record;
     const [text] = await this.store.read([SYNCED + path]);
-    return parseStored(text, recordEditSchema);
+    return parseStored(text, recordEditSchema)?.record;
   }
 
   private writeSynced(edits: RecordEdit[]): Promise<void> {

@@ -14,3 +14,7 @@ export function runInSlices<Result>(work: Sliced<Result>, onDone: (result: Resul
   }, 0);
   return () => clearTimeout(timer);
 }
+
+/** For work that nothing will stop. */
+export const finishInSlices = <Result>(work: Sliced<Result>): Promise<Result> =>
+  new Promise((resolve) => runInSlices(work, resolve));

@@ -55,6 +55,7 @@ export function sittingOf(run: RunState, given: Partial<Sitting> = {}): Sitting 
     nextDealId: randomUUID(),
     announcedStage: standingOf(run).stage,
     savedHands: [],
+    unreviewed: [],
     ...given
   };
 }

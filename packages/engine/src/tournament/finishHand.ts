@@ -4,13 +4,11 @@ import { evaluate7 } from "../evaluator";
 import { addStats, NO_STATS, statsOfHand } from "../opponents";
 import { playersLeftIn, playRound, seatedPlayers } from "./field";
 import { bettingOf, handLogOf, handOf } from "./handInPlay";
-import { recordHand, startHistory } from "./history";
+import { recordHand, recordReview, startHistory } from "./history";
 import { finishOfBust } from "./places";
 import { payoutForPlace, presetById } from "./presets";
 import type { HandReview, RunState } from "./runState";
 import { seatTable } from "./seating";
-
-const UNREVIEWED: HandReview = { verdicts: [], luck: null };
 
 /** Crowns a hero who is the last one left, or else seats the table for the next hand. */
 function goOn(run: RunState, random: RandomSource): RunState {
@@ -19,7 +17,7 @@ function goOn(run: RunState, random: RandomSource): RunState {
 }
 
 /** Pays out a hand whose betting is over, plays the same hand at the other tables, and ranks those who busted. */
-export function finishHand(run: RunState, random: RandomSource, review: HandReview = UNREVIEWED): RunState {
+export function finishHand(run: RunState, random: RandomSource, review?: HandReview): RunState {
   const { deal } = handOf(run);
   const betting = bettingOf(run);
   if (betting.toAct !== NOBODY) throw new Error("The betting is not over");
@@ -43,9 +41,10 @@ export function finishHand(run: RunState, random: RandomSource, review: HandRevi
   const heroStart = players[log.heroSeat].chips;
   const resultChips = finalStacks[log.heroSeat] - heroStart;
   const handsPlayed = run.handsPlayed + 1;
-  const kept = { handNumber: handsPlayed, log, resultChips, verdicts: review.verdicts };
-  const history = recordHand(run.history, kept, review.luck);
-  const next: RunState = { ...run, ...field, chairs, handsPlayed, history, hand: null };
+  const kept = { handNumber: handsPlayed, log, resultChips, verdicts: [] };
+  const history = recordHand(run.history, kept);
+  const unreviewed: RunState = { ...run, ...field, chairs, handsPlayed, history, hand: null };
+  const next = review ? recordReview(unreviewed, kept, review) : unreviewed;
   if (finalStacks[log.heroSeat] > 0) return goOn(next, random);
   const finish = finishOfBust(presetById(run.presetId), playersLeftIn(next), heroStart, bustedStacks);
   return { ...next, state: "Busted", finish };

@@ -1,6 +1,5 @@
-import type { AllInLuck } from "../solver";
 import { presetById } from "./presets";
-import type { KeptHand, RunHistory, RunState } from "./runState";
+import type { HandReview, KeptHand, RunHistory, RunState } from "./runState";
 
 const HANDS_KEPT = 3;
 
@@ -25,20 +24,37 @@ const swingOf = ({ resultChips, log }: KeptHand): number => Math.abs(resultChips
 export const mistakeCostOf = ({ verdicts }: KeptHand): number =>
   verdicts.reduce((sum, { judgement, cost }) => sum + (judgement === "mistake" ? cost : 0), 0);
 
-export function recordHand(history: RunHistory, hand: KeptHand, handLuck: AllInLuck | null): RunHistory {
-  const { stacks, luck } = history;
-  const judgements = { ...history.judgements };
-  for (const { judgement } of hand.verdicts) judgements[judgement]++;
+export function recordHand(history: RunHistory, hand: KeptHand): RunHistory {
+  const { stacks, biggestHands } = history;
   return {
+    ...history,
     stacks: [...stacks, stacks[stacks.length - 1] + hand.resultChips],
-    biggestHands: keepLargest(history.biggestHands, hand, swingOf),
-    costliestDecisions: keepLargest(history.costliestDecisions, hand, mistakeCostOf),
+    biggestHands: keepLargest(biggestHands, hand, swingOf)
+  };
+}
+
+/** Counts the review of a hand that is already recorded, however many hands ago. */
+export function recordReview(
+  run: RunState,
+  { handNumber, log }: Pick<KeptHand, "handNumber" | "log">,
+  { verdicts, luck: handLuck }: HandReview
+): RunState {
+  const { stacks, biggestHands, costliestDecisions, mistakeCost, luck } = run.history;
+  const after = stacks.length - 1 - (run.handsPlayed - handNumber);
+  const hand = { handNumber, log, resultChips: stacks[after] - stacks[after - 1], verdicts };
+  const judgements = { ...run.history.judgements };
+  for (const { judgement } of verdicts) judgements[judgement]++;
+  const history = {
+    stacks,
+    biggestHands: biggestHands.map((kept) => (kept.handNumber === handNumber ? hand : kept)),
+    costliestDecisions: keepLargest(costliestDecisions, hand, mistakeCostOf),
     judgements,
-    mistakeCost: history.mistakeCost + mistakeCostOf(hand),
+    mistakeCost: mistakeCost + mistakeCostOf(hand),
     luck: handLuck
       ? { allIns: luck.allIns + 1, chips: luck.chips + handLuck.chips, prize: luck.prize + handLuck.prize }
       : luck
   };
+  return { ...run, history };
 }
 
 export interface RunSummary extends RunHistory, Pick<RunState, "finish" | "handsPlayed"> {

@@ -1,11 +1,11 @@
 export { stacksOf } from "./field";
 export { abandonRun, finishHand, followAnotherSeat } from "./finishHand";
 export { bettingOf, dealHand, handLogOf, playHeroMove, seenByHero, turnOf, type RunTurn } from "./handInPlay";
-export { mistakeCostOf, summarizeRun, type RunSummary } from "./history";
+export { mistakeCostOf, recordReview, summarizeRun, type RunSummary } from "./history";
 export { botMove, playOpponentMove } from "./opponentTurn";
 export { BUY_IN, payoutsOf, PRESET_IDS, presetById, PRESETS } from "./presets";
 export type { BlindLevel, Preset, PresetId } from "./presets";
-export { reviewHand } from "./review";
+export { handToReview, judgeAgainst, reviewHand, reviewLater, type HandToReview } from "./review";
 export { LATE_STARTS } from "./runState";
 export type { Finish, HandReview, KeptHand, LateStart, RunState } from "./runState";
 export { bubbleStart, stageOf, type StageFacts } from "./stages";

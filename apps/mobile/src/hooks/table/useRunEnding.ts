@@ -1,7 +1,8 @@
-import { abandonRun, finishHand, turnOf, type RunState } from "@trainer/engine/tournament";
+import { abandonRun, turnOf } from "@trainer/engine/tournament";
 import { useRef } from "react";
 
 import { secureRandom } from "@/services/secureRandom";
+import { leaveHand, type RunProgress } from "@/utilities/table/runProgress";
 import { endedRunDraft } from "@/utilities/table/runRecords";
 import type { Sitting } from "@/utilities/table/sitting";
 
@@ -9,7 +10,7 @@ import { useRecordSaver, type StalledWrite } from "../records/useRecordSaver";
 import { useSittingStore } from "./useSitting";
 
 export interface RunEnding {
-  end: (sitting: Sitting, ended: RunState) => Promise<void>;
+  end: (sitting: Sitting, ended: RunProgress) => Promise<void>;
   abandon: (sitting: Sitting) => Promise<void>;
   stalled: StalledWrite | null;
 }
@@ -20,18 +21,19 @@ export function useRunEnding(): RunEnding {
   const { save, stalled } = useRecordSaver("run");
   const lastEnded = useRef<string>(null);
 
-  async function end(sitting: Sitting, ended: RunState) {
+  async function end(sitting: Sitting, { run, unreviewed }: RunProgress) {
     if (lastEnded.current === sitting.id) return;
     lastEnded.current = sitting.id;
-    if (ended.handsPlayed > 0)
-      await save(endedRunDraft(ended, sitting.startedAt, new Date().toISOString()), sitting.id);
-    await store.set({ ...(store.state.get().value ?? sitting), run: ended });
+    if (run.handsPlayed > 0)
+      await save(endedRunDraft(run, sitting.startedAt, new Date().toISOString()), sitting.id);
+    await store.set({ ...(store.state.get().value ?? sitting), run, unreviewed });
   }
 
   function abandon(sitting: Sitting) {
-    const { run } = sitting;
     // A hand whose betting is over stands, and may itself have ended the run.
-    return end(sitting, abandonRun(turnOf(run) === "finishHand" ? finishHand(run, secureRandom) : run));
+    const { run, unreviewed } =
+      turnOf(sitting.run) === "finishHand" ? leaveHand(sitting, secureRandom) : sitting;
+    return end(sitting, { run: abandonRun(run), unreviewed });
   }
   return { end, abandon, stalled };
 }

@@ -11,7 +11,7 @@ import { useRef, useState } from "react";
 
 import { newId } from "@/services/newId";
 import { secureRandom } from "@/services/secureRandom";
-import { runInSlices } from "@/utilities/runInSlices";
+import { finishInSlices } from "@/utilities/runInSlices";
 
 import { useAccount } from "../account/useAccount";
 import type { StalledWrite } from "../records/useRecordSaver";
@@ -34,9 +34,7 @@ export interface RunStarter {
 }
 
 const openRun = ({ presetId, from }: RunWish): RunState | Promise<RunState> =>
-  from === null
-    ? startRun(presetId, secureRandom)
-    : new Promise((resolve) => runInSlices(startRunAt(presetId, from, secureRandom), resolve));
+  from === null ? startRun(presetId, secureRandom) : finishInSlices(startRunAt(presetId, from, secureRandom));
 
 export function useRunStarter(onStarted?: () => void): RunStarter {
   const store = useSittingStore();
@@ -62,7 +60,8 @@ export function useRunStarter(onStarted?: () => void): RunStarter {
       // The server may already have counted the deal that the last run was waiting for.
       nextDealId: previous?.nextDealId ?? newId(),
       announcedStage: standingOf(run).stage,
-      savedHands: []
+      savedHands: [],
+      unreviewed: []
     });
     setHeld(null);
     onStarted?.();

@@ -1,6 +1,6 @@
 import type { Move } from "@trainer/engine/betting";
 import {
-  finishHand,
+  handToReview,
   playHeroMove,
   reviewHand,
   standingOf,
@@ -11,6 +11,7 @@ import { useMemo } from "react";
 import { z } from "zod";
 
 import { secureRandom } from "@/services/secureRandom";
+import { leaveHand } from "@/utilities/table/runProgress";
 import type { Sitting } from "@/utilities/table/sitting";
 
 import { useUserValue } from "../records/useUserValue";
@@ -18,6 +19,7 @@ import { useSlicedWork } from "../useSlicedWork";
 import { useDealer, type Dealer } from "./useDealer";
 import { useHandKeeper, type HandKeeper } from "./useHandKeeper";
 import { useHandPlayback, type HandPlayback } from "./useHandPlayback";
+import { useLateReviews } from "./useLateReviews";
 import { useRiskReading, type TableRisk } from "./useRiskReading";
 import { useRunEnding, type RunEnding } from "./useRunEnding";
 import { useSittingChange } from "./useSitting";
@@ -30,7 +32,7 @@ export interface TablePlay {
   phase: TablePhase;
   playback: HandPlayback;
   risk: TableRisk;
-  /** Ready shortly after the betting is over. */
+  /** Ready shortly after the betting is over. No tap waits for it. */
   review: HandReview | undefined;
   dealer: Dealer;
   keeper: HandKeeper;
@@ -39,6 +41,7 @@ export interface TablePlay {
   toggleFast: () => void;
   acknowledgeStage: () => void;
   act: (move: Move) => void;
+  saveHand: () => void;
   nextHand: () => void;
 }
 
@@ -63,11 +66,19 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
   const review = useSlicedWork(
     useMemo(() => (isBettingOver ? () => reviewHand(run) : null), [isBettingOver, run])
   );
+  const keeper = useHandKeeper(sitting);
   const ending = useRunEnding();
+  // Counting one makes a new run, which would start the review above again.
+  useLateReviews(isBettingOver ? undefined : sitting.unreviewed[0]);
+
+  function saveHand() {
+    const hand = handToReview(run);
+    void keeper.save({ ...hand, verdicts: review?.verdicts ?? [] }, review ? undefined : hand);
+  }
 
   function nextHand() {
-    const next = finishHand(run, secureRandom, review);
-    if (next.state === "Active") change(run, () => ({ run: next }));
+    const next = leaveHand(sitting, secureRandom, review);
+    if (next.run.state === "Active") change(run, () => next);
     else void ending.end(sitting, next);
   }
 
@@ -79,12 +90,13 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
     risk: useRiskReading(playback.log),
     review,
     dealer: useDealer(sitting, phase === "dealing" && !isPaused),
-    keeper: useHandKeeper(sitting),
+    keeper,
     ending,
     isFast,
     toggleFast: () => void fastPlay.set(!isFast),
     acknowledgeStage: () => change(run, () => ({ announcedStage: standing.stage })),
     act: (move) => change(run, () => ({ run: playHeroMove(run, move) })),
+    saveHand,
     nextHand
   };
 }

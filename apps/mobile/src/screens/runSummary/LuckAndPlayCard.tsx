@@ -1,10 +1,19 @@
 import type { RunSummary } from "@trainer/engine/tournament";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Panel, StatLine, toneOfResult } from "@/components/kit";
+import { AppText, Panel, Spinner, StatLine, toneOfResult } from "@/components/kit";
 import { useFormat } from "@/i18n";
 
-export function LuckAndPlayCard({ summary: { luck, judgements, mistakeCost } }: { summary: RunSummary }) {
+interface LuckAndPlayCardProps {
+  summary: RunSummary;
+  /** Some hands are still being reviewed. */
+  isPending: boolean;
+}
+
+export function LuckAndPlayCard({
+  summary: { luck, judgements, mistakeCost },
+  isPending
+}: LuckAndPlayCardProps) {
   const { t } = useTranslation("train");
   const format = useFormat();
   const note = (text: string) => (
@@ -12,6 +21,13 @@ export function LuckAndPlayCard({ summary: { luck, judgements, mistakeCost } }: 
       {text}
     </AppText>
   );
+  if (isPending) {
+    return (
+      <Panel title={t("summary.luckAndPlay")}>
+        <Spinner />
+      </Panel>
+    );
+  }
   return (
     <Panel title={t("summary.luckAndPlay")}>
       {note(t("summary.inUnits"))}

@@ -7,6 +7,7 @@ import { Button, LineChart, Panel, toneOfResult } from "@/components/kit";
 import { SaveProblemSheet } from "@/components/records";
 import { useArmed } from "@/hooks/table/useArmed";
 import { useHandKeeper } from "@/hooks/table/useHandKeeper";
+import { useLateReviews } from "@/hooks/table/useLateReviews";
 import type { RunStarter } from "@/hooks/table/useRunStarter";
 import { useFormat } from "@/i18n";
 import { Screen } from "@/layout";
@@ -27,6 +28,7 @@ export function RunSummaryView({ sitting, starter, onBack }: RunSummaryViewProps
   const { t } = useTranslation("train");
   const format = useFormat();
   const keeper = useHandKeeper(sitting);
+  useLateReviews(sitting.unreviewed[0]);
   const isArmed = useArmed();
   const [judged, setJudged] = useState<KeptHand | null>(null);
   const { presetId, startedFrom } = sitting.run;
@@ -59,7 +61,7 @@ export function RunSummaryView({ sitting, starter, onBack }: RunSummaryViewProps
               formatValue={format.compactChips}
             />
           </Panel>
-          <LuckAndPlayCard summary={summary} />
+          <LuckAndPlayCard summary={summary} isPending={sitting.unreviewed.length > 0} />
         </>
       )}
       {costliestDecisions.length > 0 && (

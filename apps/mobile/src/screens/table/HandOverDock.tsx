@@ -41,8 +41,7 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
   const { log, frames } = play.playback;
   const last = frames[frames.length - 1];
   const result = (last.seats[log.heroSeat].chips ?? 0) - (log.stacks[log.heroSeat].chips ?? 0);
-  const handNumber = play.sitting.run.handsPlayed + 1;
-  const isSaved = keeper.isSaved(handNumber);
+  const isSaved = keeper.isSaved(play.sitting.run.handsPlayed + 1);
   const isLast = endsRun(last, log);
   const verdict = review?.verdicts.at(-1);
 
@@ -57,14 +56,14 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
         kind="secondary"
         icon={isSaved ? "check" : undefined}
         label={t(isSaved ? "over.saved" : "over.save")}
-        disabled={!isArmed || !review || isSaved || keeper.isSaving}
-        onPress={() => review && keeper.save({ handNumber, log, verdicts: review.verdicts })}
+        disabled={!isArmed || isSaved || keeper.isSaving}
+        onPress={play.saveHand}
       />
       <Button
         fill
         label={t(isLast ? "over.summary" : "over.next")}
         detail={limit === null || isLast ? undefined : t("train:counter.used", { used, limit })}
-        disabled={!isArmed || !review}
+        disabled={!isArmed}
         onPress={leave}
         style={{ flex: 1.4 }}
       />

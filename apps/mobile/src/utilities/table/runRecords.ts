@@ -3,7 +3,13 @@ import type { RecordDraft } from "@trainer/shared/schemas";
 
 import { dealtHandDraft } from "../hands/dealtHandDraft";
 
+const HAND_NUMBER_DIGITS = 4;
+
 export type PlayedHand = Omit<KeptHand, "resultChips">;
+
+/** The run's id, ending in the hand's number, so that saving a hand twice makes one record. */
+export const savedHandId = (runId: string, handNumber: number): string =>
+  runId.slice(0, -HAND_NUMBER_DIGITS) + handNumber.toString(16).padStart(HAND_NUMBER_DIGITS, "0");
 
 export function simulatedHandDraft(
   run: RunState,
