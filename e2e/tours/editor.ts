@@ -46,6 +46,7 @@ export const tour: Tour = async (guide) => {
   await tap("common:next");
 
   await tap("editor:stacks.useLast");
+  await fill("editor:stacks.yours", "17000000");
   await checkpoint("stacks");
   await tap("common:next");
   await see("editor:action.skipHint");
@@ -55,6 +56,8 @@ export const tour: Tour = async (guide) => {
   await fill("editor:size.label.allin", "8000");
   await checkpoint("typed-size");
   await tap("common:done");
+  await see("editor:action.yourTurn");
+  await checkpoint("deep-stack");
   await move("allin");
   await move("fold");
   await move("call");

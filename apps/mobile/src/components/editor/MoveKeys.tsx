@@ -13,6 +13,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Icon, Row } from "@/components/kit";
 import type { HandWords } from "@/hooks/editor/useHandWords";
 import { useFormat, usePokerWords } from "@/i18n";
+import { space } from "@/theme";
 
 import { PadKey } from "./PadKey";
 import { TypedSizeSheet } from "./TypedSizeSheet";
@@ -63,12 +64,12 @@ export function MoveKeys({ betting, words, onAction }: MoveKeysProps) {
           </PadKey>
         </Row>
       )}
-      <Row gap="xs" align="stretch">
+      <Row gap="xs" align="stretch" wrap>
         {canFold && (
-          <Button fill kind="secondary" label={poker.actionLabel("fold")} onPress={() => play("fold")} />
+          <Button style={MOVE_KEY} kind="secondary" label={poker.actionLabel("fold")} onPress={() => play("fold")} />
         )}
         <Button
-          fill
+          style={MOVE_KEY}
           kind="secondary"
           label={poker.actionLabel(canCheck ? "check" : "call")}
           detail={canCheck ? undefined : words.amount(callTo)}
@@ -76,7 +77,7 @@ export function MoveKeys({ betting, words, onAction }: MoveKeysProps) {
         />
         {(raiseType !== null || !isStackKnown) && (
           <Button
-            fill
+            style={MOVE_KEY}
             kind="secondary"
             label={poker.actionLabel("allin")}
             detail={isStackKnown ? words.amount(maxTo) : undefined}
@@ -98,3 +99,5 @@ export function MoveKeys({ betting, words, onAction }: MoveKeysProps) {
 }
 
 const SIZE_KEY = { flexGrow: 1 };
+// Sized by its text and not in equal shares, so that a stack of millions stays on one line.
+const MOVE_KEY = { flexGrow: 1, minWidth: "26%", paddingHorizontal: space.xs } as const;

@@ -15,9 +15,9 @@ export function StreetPots({ pots, words }: { pots: number[]; words: HandWords }
       <AppText variant="small" tone="muted">
         {t("details.pots")}
       </AppText>
-      <Row wrap>
+      <Row gap="md" wrap>
         {pots.map((pot, index) => (
-          <Column key={index} accessible gap="none" style={{ minWidth: "22%" }}>
+          <Column key={index} accessible gap="none" style={{ minWidth: "20%" }}>
             <AppText variant="tiny" tone="muted">
               {poker.street(STREETS[index])}
             </AppText>
