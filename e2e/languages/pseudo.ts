@@ -5,7 +5,7 @@ const MARKED_VOWELS = "åëïöüÿÅËÏÖÜŸ";
 const GROWTH = 0.3;
 
 /** Marks the vowels, so that text from outside the catalog stands out, and adds 30% to the letters. */
-export function pseudoText(english: string): string {
+function pseudoText(english: string): string {
   let letters = 0;
   const marked = english.replace(/\{\{.*?\}\}|[a-z]/gi, (piece) => {
     if (piece.length > 1) return piece;

@@ -1,3 +1,3 @@
 export { CardRow } from "./CardRow";
 export { PlayingCard } from "./PlayingCard";
-export { SUIT_LOOKS, SuitMark, type SuitLetter } from "./SuitMark";
+export { SUIT_LOOKS, SuitMark } from "./SuitMark";

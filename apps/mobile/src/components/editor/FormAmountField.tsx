@@ -2,7 +2,7 @@ import type { ComponentProps } from "react";
 import { useController, type FieldPathByValue } from "react-hook-form";
 
 import { AmountField, type AmountUnit } from "@/components/amounts/AmountField";
-import { Column } from "@/components/kit";
+import { HalfWidth } from "@/components/kit";
 import { useFieldFaultText } from "@/hooks/editor/useFaultText";
 import type { FieldsControl } from "@/hooks/editor/useFieldsForm";
 import type { HandFields } from "@/utilities/editor/handDraft";
@@ -16,13 +16,12 @@ interface FormAmountFieldProps extends Pick<
   unit: AmountUnit;
 }
 
-/** Two share a row, and one alone takes all of it. */
 export function FormAmountField({ control, name, unit, ...rest }: FormAmountFieldProps) {
   const faultText = useFieldFaultText();
   const { field, fieldState } = useController({ control, name });
   return (
-    <Column style={{ flexBasis: "40%", flexGrow: 1 }}>
+    <HalfWidth>
       <AmountField {...field} {...unit} {...rest} error={faultText(fieldState.error)} />
-    </Column>
+    </HalfWidth>
   );
 }

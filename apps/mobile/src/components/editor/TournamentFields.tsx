@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { AppText, Column, OptionCard, Panel, Row, SelectField, TextField } from "@/components/kit";
+import { AppText, HalfWidth, OptionCard, Panel, Row, SelectField, TextField } from "@/components/kit";
 import type { DraftState } from "@/hooks/editor/useEditorDraft";
 import { useFieldFaultText } from "@/hooks/editor/useFaultText";
 import { useFormat, useLanguage, usePokerWords } from "@/i18n";
@@ -70,7 +70,7 @@ export function TournamentFields({ state: { draft, control } }: { state: DraftSt
         onChange={stage.onChange}
       />
       <Row gap="md" align="flex-start">
-        <Column style={{ flexBasis: "40%", flexGrow: 1 }}>
+        <HalfWidth>
           <TextField
             {...playersLeft}
             label={t("tournament.playersLeft")}
@@ -79,7 +79,7 @@ export function TournamentFields({ state: { draft, control } }: { state: DraftSt
             onChangeText={onChange}
             error={faultText(fieldState.error)}
           />
-        </Column>
+        </HalfWidth>
         <FormAmountField
           control={control}
           name="averageStack"

@@ -26,3 +26,8 @@ export function FieldFrame({ label, hint, error, children }: FieldWords & { chil
     </Column>
   );
 }
+
+/** Two of these share a wrapping row of fields, and one alone takes all of it. */
+export function HalfWidth({ children }: { children: ReactNode }) {
+  return <Column style={{ flexBasis: "40%", flexGrow: 1 }}>{children}</Column>;
+}

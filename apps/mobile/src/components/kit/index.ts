@@ -6,7 +6,7 @@ export { Choices, type Choice } from "./Choices";
 export { ConfirmSheet } from "./ConfirmSheet";
 export { DateField } from "./DateField";
 export { EmptyState } from "./EmptyState";
-export { FieldFrame, type FieldWords } from "./FieldFrame";
+export { FieldFrame, HalfWidth } from "./FieldFrame";
 export { Column, Row } from "./Flex";
 export { Icon } from "./Icon";
 export { IconButton } from "./IconButton";

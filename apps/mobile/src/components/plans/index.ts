@@ -3,5 +3,5 @@ export { PlanGate } from "./PlanGate";
 export { ReadOnlyNotice } from "./ReadOnlyNotice";
 export { SeePlansButton } from "./SeePlansButton";
 export { UpgradePanel } from "./UpgradePanel";
-export { UpgradeSheet, type UpgradeReason } from "./UpgradeSheet";
+export { UpgradeSheet } from "./UpgradeSheet";
 export { KeptPlanGate } from "./KeptPlanGate";

@@ -8,7 +8,7 @@ import {
 } from "react-hook-form";
 
 import { AmountField, type AmountInputProps } from "@/components/amounts/AmountField";
-import { Column, SelectField } from "@/components/kit";
+import { HalfWidth, SelectField } from "@/components/kit";
 import type { ScenarioForm } from "@/utilities/study/scenarioForm";
 
 interface Bound<Name> {
@@ -17,9 +17,6 @@ interface Bound<Name> {
 }
 type SelectProps<Value> = Omit<ComponentProps<typeof SelectField<Value>>, "value" | "onChange">;
 
-/** Two of these fields share a wrapping row, and one alone takes all of it. */
-const HALF = { flexBasis: "40%", flexGrow: 1 } as const;
-
 export function ScenarioSelect<Name extends FieldPath<ScenarioForm>>({
   control,
   name,
@@ -27,9 +24,9 @@ export function ScenarioSelect<Name extends FieldPath<ScenarioForm>>({
 }: Bound<Name> & SelectProps<PathValue<ScenarioForm, Name>>) {
   const { value, onChange } = useController({ control, name }).field;
   return (
-    <Column style={HALF}>
+    <HalfWidth>
       <SelectField {...rest} value={value} onChange={onChange} />
-    </Column>
+    </HalfWidth>
   );
 }
 
@@ -40,8 +37,8 @@ export function ScenarioAmount({
 }: Bound<FieldPathByValue<ScenarioForm, number | null>> & AmountInputProps) {
   const { field } = useController({ control, name });
   return (
-    <Column style={HALF}>
+    <HalfWidth>
       <AmountField {...rest} {...field} kind="bb" />
-    </Column>
+    </HalfWidth>
   );
 }

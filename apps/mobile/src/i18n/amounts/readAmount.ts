@@ -97,3 +97,10 @@ export function readAmount(typed: string, context: AmountContext): AmountReading
   const reading = readText(typed, context);
   return isRefusal(reading) ? { ok: false, code: reading } : { ok: true, value: reading };
 }
+
+/** A whole number of things, such as players. Null for an empty field, and NaN, which no schema takes, for a fault. */
+export function readCount(typed: string, locale: string): number | null {
+  const reading = readText(typed, { kind: "chips", locale });
+  if (!isRefusal(reading)) return reading;
+  return reading === "empty" ? null : NaN;
+}

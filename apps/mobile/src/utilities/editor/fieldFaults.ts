@@ -1,11 +1,11 @@
 import { positionsFor, setupFaults, type Position } from "@trainer/engine/betting";
 import { LIMITS } from "@trainer/shared/schemas";
 
+import { readCount } from "../../i18n/amounts/readAmount";
 import { isDealtByApp, type EditorStep, type HandFields } from "./handDraft";
 import { readPayouts } from "./payoutLines";
 import { forcedBetsOf, heroPositionOf, stackAt, tableOf } from "./tableOfFields";
 import { readTags } from "./tagList";
-import { readPlayersLeft } from "./tournamentOfFields";
 
 export type FieldName = Exclude<keyof HandFields, "stacks"> | `stacks.${Position}`;
 export type FieldFaultCode =
@@ -51,7 +51,7 @@ function tournamentChecks(fields: HandFields, locale: string): Check[] {
     [
       "playersLeft",
       "badPlayersLeft",
-      isWithin(readPlayersLeft(fields.playersLeft, locale), fields.seatCount, LIMITS.players)
+      isWithin(readCount(fields.playersLeft, locale), fields.seatCount, LIMITS.players)
     ],
     ["averageStack", "badAverage", isWithin(fields.averageStack, 1)],
     ["payouts", "badPayouts", readPayouts(fields.payouts, locale).ok]

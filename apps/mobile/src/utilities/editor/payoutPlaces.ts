@@ -15,7 +15,7 @@ const FILLER = /^(?:第|#|puestos?|places?|del) ?|\b(?:places?|puestos?|lugar|ea
 function plain(line: string): string {
   return line
     .replace(/^[冠亚季]军/, (title) => `${PODIUM.indexOf(title) + 1}名`)
-    .replace(/[一二三四五六七八九十]+(?=名|[-–~到至])/g, (place) =>
+    .replace(/[一二三四五六七八九十]{1,3}(?=名|[-–~到至])/g, (place) =>
       String(readQuantity(place, "refuse", "zh"))
     )
     .replace(/^#(\d+) /, "$1: ")

@@ -1,7 +1,7 @@
 import { type RecordDraft, SESSION_TYPES, sessionDraftSchema } from "@trainer/shared/schemas";
 import { z } from "zod";
 
-import { readAmount } from "../../i18n/amounts/readAmount";
+import { readCount } from "../../i18n/amounts/readAmount";
 
 /** The form as it was typed, which is also how an unfinished one is kept. */
 export const sessionFormSchema = z.object({
@@ -39,13 +39,6 @@ export function formOfSession(session: SessionDraft): SessionForm {
     finishPlace: String(session.finishPlace ?? ""),
     fieldSize: String(session.fieldSize ?? "")
   });
-}
-
-/** Null for an empty field, and NaN, which no schema takes, for one that is not a whole number. */
-function readCount(text: string, locale: string): number | null {
-  if (text.trim() === "") return null;
-  const reading = readAmount(text, { kind: "chips", locale });
-  return reading.ok ? reading.value : NaN;
 }
 
 /** Reads the form, and checks it by the rules that the server applies. */

@@ -61,6 +61,18 @@ test("ranks typed with no suit at all have forgotten suits, but one missing suit
   for (const typed of ["Ah K", "AKs"]) assert.equal(readRememberedCards(typed).code, "missingSuit");
 });
 
+test("any text gives a ladder that never rises, or a refusal", () => {
+  const nearMisses = fc.string({
+    unit: fc.constantFrom(..."0125 ,.:/-%$#\n第名十军", "st", "to", "k"),
+    maxLength: 30
+  });
+  const property = fc.property(nearMisses, (typed) => {
+    const { payouts = [] } = readPayouts(typed, "es-ES");
+    assert.ok(payouts.every((prize, index) => prize >= 0 && prize <= (payouts[index - 1] ?? 1e12)));
+  });
+  fc.assert(property, { seed: 5, numRuns: 3000, examples: [[`${"十".repeat(50_000)}名 5`]] });
+});
+
 test("payouts that cannot be right are refused by line", () => {
   const refusals = [
     ["500\nlots", "unreadablePayout"],
