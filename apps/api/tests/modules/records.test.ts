@@ -35,6 +35,15 @@ describe("sync", () => {
     assert.deepEqual((await user.pullAll()).edits, edits);
   });
 
+  test("an id is another record under another kind or user", async () => {
+    const [user, other] = [await api.signUp(), await api.signUp()];
+    const session = laterEdit(sampleEdit("session"));
+    const { id } = session.record;
+    await user.push([session]);
+    assert.deepEqual(outcomes(await user.push([sampleEdit("run", { id })])), ["stored"]);
+    assert.deepEqual(outcomes(await other.push([sampleEdit("session", { id })])), ["stored"]);
+  });
+
   test("a retry is acknowledged without a new change, and an older edit is told of the newer", async () => {
     const user = await api.signUp();
     const first = sampleEdit("session");

@@ -52,11 +52,14 @@ function lockedRecords(transaction: Transaction, user: StoredUser): LockedRecord
     user,
     async find(edits) {
       const keys = JSON.stringify(edits.map(({ kind, record }) => ({ kind, id: record.id })));
-      // The subquery's LIMIT keeps this to index look-ups, however stale the planner's figures are.
+      // Given equalities, a planner with stale figures reads all the user's records through another index for each key.
+      // Only the primary key can give the first record from a key on.
       const rows = await transaction.$queryRaw<{ kind: RecordKind; json: string; clampedEdits: string[] }[]>`
-        SELECT found.* FROM json_to_recordset(${keys}::text::json) AS wanted ("kind" text, "id" uuid), LATERAL (
-          SELECT "kind", "json", "clampedEdits"::text[] FROM "SyncedRecord"
-          WHERE "userId" = ${user.id}::uuid AND "kind" = wanted."kind" AND "id" = wanted."id" LIMIT 1) AS found`;
+        SELECT found."kind", "json", "clampedEdits"::text[]
+        FROM json_to_recordset(${keys}::text::json) AS wanted ("kind" text, "id" uuid), LATERAL (
+          SELECT * FROM "SyncedRecord" WHERE ("userId", "kind", "id") >= (${user.id}::uuid, wanted."kind", wanted."id")
+          ORDER BY "userId", "kind", "id" LIMIT 1) AS found
+        WHERE (found."userId", found."kind", found."id") = (${user.id}::uuid, wanted."kind", wanted."id")`;
       return rows.map(({ kind, json, clampedEdits }) => ({
         edit: { kind, record: JSON.parse(json) },
         clampedEdits
