@@ -1,7 +1,7 @@
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import { APP_REDIRECT_URI } from "@trainer/shared/schemas";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 
 import type { ServerConfig } from "../lib/config";
 
@@ -12,7 +12,8 @@ function policySource(address: string): string {
 }
 
 export async function applyBrowserPolicy(app: FastifyInstance, config: ServerConfig): Promise<void> {
-  await app.register(helmet, {
+  // Made once. Fastify's plugin for it makes the policy again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       directives: {
         connectSrc: ["'self'", ...(config.sentryOrigin ? [config.sentryOrigin] : [])],
@@ -25,6 +26,7 @@ export async function applyBrowserPolicy(app: FastifyInstance, config: ServerCon
       }
     }
   });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   if (config.corsOrigins.length > 0) {
     await app.register(cors, { origin: config.corsOrigins, methods: ["GET", "POST", "PATCH"] });
   }

@@ -16,17 +16,18 @@ interface DealOutcome {
 }
 
 export interface TrainingRepository {
-  /** Undefined for an unknown user. */
-  takeDeal(userId: string, dealId: string, terms: DealTerms): Promise<DealOutcome | undefined>;
+  /** Null for an unknown user. */
+  takeDeal(userId: string, dealId: string, terms: DealTerms): Promise<DealOutcome | null>;
   usageHistory(userId: string): Promise<{ utcDate: string; soloHands: number }[]>;
 }
 
 export function trainingRepository(database: Database): TrainingRepository {
   return {
     async takeDeal(userId, dealId, { now, plansRenew, freeLimit }) {
-      const [outcome] = await database.$queryRaw<DealOutcome[]>`
-        SELECT * FROM take_deal(
-          ${userId}::uuid, ${dealId}::uuid, ${isoTime(now)}::text::timestamp, ${plansRenew}::boolean, ${freeLimit}::integer)`;
+      const [{ outcome }] = await database.$queryRaw<{ outcome: DealOutcome | null }[]>`
+        SELECT take_deal(
+          ${userId}::uuid, ${dealId}::uuid, ${isoTime(now)}::text::timestamp, ${plansRenew}::boolean, ${freeLimit}::integer
+        ) AS outcome`;
       return outcome;
     },
     async usageHistory(userId) {
