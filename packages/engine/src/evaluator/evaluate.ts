@@ -1,14 +1,30 @@
-import { rankOf, suitOf, SUITS, type Card } from "../cards";
+import { DECK_SIZE, rankOf, suitOf, SUITS, type Card } from "../cards";
 import { MAX_CARDS, MIN_CARDS } from "./rankPatterns";
 import * as tables from "./tables";
 
 // As constants of this module they are read directly, where an import is looked up again at every use.
 const { flushStrength, perCard, RANK_KEYS, rankStrength } = tables;
+const { columns, LOW_BITS, LOW_MASK, rankStrengths, rowStarts } = tables;
 
 // A suit key counts each suit in four bits. Counts start at 3, so that the fifth card sets the top bit.
 const NO_SUITS = 0x3333;
 const FLUSH_BITS = 0x8888;
 const SUIT_KEYS = perCard((card) => 1 << (4 * suitOf(card)));
+
+const CARD_BITS = 6;
+
+/** The sum of two cards' keys, by both cards packed into one index. */
+function perPair(keys: ArrayLike<number>): Int32Array {
+  const sums = new Int32Array(DECK_SIZE << CARD_BITS);
+  for (let first = 0; first < DECK_SIZE; first++) {
+    for (let second = 0; second < DECK_SIZE; second++)
+      sums[(first << CARD_BITS) | second] = keys[first] + keys[second];
+  }
+  return sums;
+}
+
+const PAIR_SUIT_KEYS = perPair(SUIT_KEYS);
+const PAIR_RANK_KEYS = perPair(RANK_KEYS);
 
 /** For each suit, a card's bit in a rank mask, or 0 for a card of another suit. */
 const RANK_BITS_BY_SUIT = SUITS.map((_, suit) =>
@@ -46,29 +62,21 @@ export function evaluateCards(cards: ArrayLike<Card>): number {
   return suit < 0 ? rankStrength(rankKeyOf(cards)) : flushStrength(suitedRanksOf(cards, suit));
 }
 
-/** `evaluateCards` for exactly seven, unrolled: without a JIT, loops and calls cost more than the lookup. */
+/**
+ * `evaluateCards` for exactly seven. Without a JIT every loop, call and lookup counts, so it is unrolled, takes the
+ * cards two at a time, and calls `rankStrength` only while the tables are unbuilt and read 0.
+ */
 export function evaluate7(cards: ArrayLike<Card>): number {
-  const hole1 = cards[0];
-  const hole2 = cards[1];
-  const flop1 = cards[2];
-  const flop2 = cards[3];
-  const flop3 = cards[4];
-  const turn = cards[5];
-  const river = cards[6];
-  const suits = SUIT_KEYS;
-  const suitKey =
-    suits[hole1] + suits[hole2] + suits[flop1] + suits[flop2] + suits[flop3] + suits[turn] + suits[river];
-  const flushBit = (suitKey + NO_SUITS) & FLUSH_BITS;
-  if (flushBit !== 0) {
-    const bits = RANK_BITS_BY_SUIT[suitOfFlushBit(flushBit)];
-    return flushStrength(
-      bits[hole1] | bits[hole2] | bits[flop1] | bits[flop2] | bits[flop3] | bits[turn] | bits[river]
-    );
-  }
-  const ranks = RANK_KEYS;
-  return rankStrength(
-    ranks[hole1] + ranks[hole2] + ranks[flop1] + ranks[flop2] + ranks[flop3] + ranks[turn] + ranks[river]
-  );
+  const first = (cards[0] << CARD_BITS) | cards[1];
+  const second = (cards[2] << CARD_BITS) | cards[3];
+  const third = (cards[4] << CARD_BITS) | cards[5];
+  const last = cards[6];
+  const suits = PAIR_SUIT_KEYS;
+  const flushBit = (suits[first] + suits[second] + suits[third] + SUIT_KEYS[last] + NO_SUITS) & FLUSH_BITS;
+  if (flushBit !== 0) return flushStrength(suitedRanksOf(cards, suitOfFlushBit(flushBit)));
+  const ranks = PAIR_RANK_KEYS;
+  const rankKey = ranks[first] + ranks[second] + ranks[third] + RANK_KEYS[last];
+  return rankStrengths[rowStarts[rankKey & LOW_MASK] + columns[rankKey >> LOW_BITS]] || rankStrength(rankKey);
 }
 
 /** Does a board's share of the work once, for rating many pairs of hole cards on its 3 to 5 cards. */

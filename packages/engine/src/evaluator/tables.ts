@@ -5,8 +5,8 @@ import { indexMasks, MASK_COUNT, scoreFlush, scoreRanks } from "./strength";
 // A rank key counts each rank in base 5, in two halves: twos to sevens in the low 14 bits, the rest above.
 // The low half picks a row of the strength table and the high half a column, which leaves no gap and no clash.
 const LOW_RANKS = 6;
-const LOW_BITS = 14;
-const LOW_MASK = (1 << LOW_BITS) - 1;
+export const LOW_BITS = 14;
+export const LOW_MASK = (1 << LOW_BITS) - 1;
 /** The ways to hold 5, 6 and 7 cards, suits aside. */
 const PATTERN_COUNT = 6175 + 18395 + 49205;
 
@@ -19,9 +19,9 @@ export const RANK_KEYS: ArrayLike<number> = perCard((card) => {
   return rank < LOW_RANKS ? 5 ** rank : (5 ** (rank - LOW_RANKS)) << LOW_BITS;
 });
 
-const rowStarts = new Int32Array(5 ** LOW_RANKS);
-const columns = new Uint16Array(5 ** (RANKS.length - LOW_RANKS));
-const rankStrengths = new Uint16Array(PATTERN_COUNT);
+export const rowStarts = new Int32Array(5 ** LOW_RANKS);
+export const columns = new Uint16Array(5 ** (RANKS.length - LOW_RANKS));
+export const rankStrengths = new Uint16Array(PATTERN_COUNT);
 const flushStrengths = new Uint16Array(MASK_COUNT);
 let isBuilt = false;
 
