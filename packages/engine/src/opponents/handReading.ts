@@ -25,8 +25,6 @@ export interface HandReading {
   equity: number;
   /** How much of each of the 169 classes a rival's actions leave plausible. Those yet to enter the pot have none. */
   ranges: { seat: number; weights: number[] }[];
-  /** The share of all holdings that the hero's cards beat on this board; null before the flop. */
-  standing: number | null;
   /** Cards to come that would give the hero a straight or a flush. */
   outs: number;
 }
@@ -75,7 +73,6 @@ export function* readHand(
     });
     return { seat: rivals[rival], weights: byClass };
   });
-  if (street === "preflop") return { equity, ranges, standing: null, outs: 0 };
-  const { standing, outs } = boardOn(line, board, street);
-  return { equity, ranges, standing: standing(first, second), outs: outs(first, second) };
+  const outs = street === "preflop" ? 0 : boardOn(line, board, street).outs(first, second);
+  return { equity, ranges, outs };
 }

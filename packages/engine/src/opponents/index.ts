@@ -1,6 +1,6 @@
 export { STRONG_DRAW_OUTS } from "./boardRead";
-export { chooseMove, type SeatView } from "./chooseMove";
-export { readHand, withLikelySuits, type HandReading } from "./handReading";
+export { chooseMove } from "./chooseMove";
+export { readHand, withLikelySuits } from "./handReading";
 export { isSolverSpot, preflopPolicyAt } from "./preflopPolicy";
 export {
   addStats,

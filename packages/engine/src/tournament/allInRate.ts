@@ -1,21 +1,24 @@
 import { MAX_SEATS, MIN_SEATS, type Stage } from "../betting";
 
-// These figures are fitted to the busts at tables where the opponents really play. A test compares the two.
-
-/** The shortest stack's rate in the middle stage at each depth, in big blinds. Between depths it is a straight line. */
+/** In big blinds. Between two depths a rate is a straight line. */
 const DEPTHS = [1, 2, 4, 8, 14, 17, 30, 60];
-const FULL_TABLE_RATES = [2.2, 0.96, 0.315, 0.145, 0.074, 0.045, 0.026, 0.009];
-const TWO_SEAT_RATES = [1.9, 1.4, 0.83, 0.445, 0.25, 0.08, 0.029, 0.007];
 
-/** At a smaller table each player pays the blinds, and meets a wide range, more often. */
-const SEAT_COUNT_POWER = 0.65;
+export interface AllInRates {
+  /** The shortest stack's rate in the middle stage, at each of `DEPTHS`. */
+  fullTable: number[];
+  twoSeats: number[];
+  /** At a smaller table each player pays the blinds, and meets a wide range, more often. */
+  seatCountPower: number;
+  /** Pay jumps make players avoid all-ins. From the final table on, there is no other table. */
+  stageFactors: Partial<Record<Stage, number>>;
+}
 
-/** Pay jumps make players avoid all-ins. From the final table on, there is no other table. */
-const STAGE_FACTORS: Partial<Record<Stage, number>> = {
-  LateReg: 1.21,
-  Bubble: 0.68,
-  HandForHand: 0.42,
-  ITM: 0.76
+/** Fitted to the busts at tables where the opponents really play: see `npm run simulate:fit`. */
+export const ALL_IN_RATES: AllInRates = {
+  fullTable: [2.2, 0.96, 0.315, 0.145, 0.074, 0.045, 0.026, 0.009],
+  twoSeats: [1.9, 1.4, 0.83, 0.445, 0.25, 0.08, 0.029, 0.007],
+  seatCountPower: 0.65,
+  stageFactors: { LateReg: 1.21, Bubble: 0.68, HandForHand: 0.42, ITM: 0.76 }
 };
 
 function rateAtDepth(rates: number[], depthBb: number): number {
@@ -26,10 +29,16 @@ function rateAtDepth(rates: number[], depthBb: number): number {
 }
 
 /** The chance that a stack is all-in this hand against one of the `coveredBy` stacks at its table that can bust it. */
-export function allInChance(depthBb: number, seatCount: number, coveredBy: number, stage: Stage): number {
+export function allInChance(
+  depthBb: number,
+  seatCount: number,
+  coveredBy: number,
+  stage: Stage,
+  rates = ALL_IN_RATES
+): number {
   const rate =
     seatCount === MIN_SEATS
-      ? rateAtDepth(TWO_SEAT_RATES, depthBb)
-      : rateAtDepth(FULL_TABLE_RATES, depthBb) * (MAX_SEATS / seatCount) ** SEAT_COUNT_POWER;
-  return Math.min(1, (rate * coveredBy * (STAGE_FACTORS[stage] ?? 1)) / (seatCount - 1));
+      ? rateAtDepth(rates.twoSeats, depthBb)
+      : rateAtDepth(rates.fullTable, depthBb) * (MAX_SEATS / seatCount) ** rates.seatCountPower;
+  return Math.min(1, (rate * coveredBy * (rates.stageFactors[stage] ?? 1)) / (seatCount - 1));
 }

@@ -1,3 +1,4 @@
+export { ALL_IN_RATES, allInChance, type AllInRates } from "./allInRate";
 export { stacksOf } from "./field";
 export { abandonRun, finishHand, followAnotherSeat } from "./finishHand";
 export { bettingOf, dealHand, handLogOf, playHeroMove, seenByHero, turnOf, type RunTurn } from "./handInPlay";

@@ -1,7 +1,7 @@
 import type { Position } from "@trainer/engine/betting";
 
 import { isImplied } from "./impliedWords";
-import { isOthersHand } from "./readHand";
+import { isOthersHand } from "./heroHand";
 import { neighbour, type Deed } from "./roles";
 import { isKind, isPassive, type Token, type TokenOf } from "./tokens";
 

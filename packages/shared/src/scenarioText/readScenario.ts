@@ -12,7 +12,7 @@ import { placeFigures } from "./figures";
 import { withImpliedWords } from "./impliedWords";
 import { idleWords, spell, strayWords } from "./leftovers";
 import { joinPhrases } from "./phrases";
-import { handName, isOthersHand, lacksSuits } from "./readHand";
+import { handName, isOthersHand, lacksSuits } from "./heroHand";
 import { inOrderOfPlay, readLine } from "./readLine";
 import { clashingStages, impliedOpen, readStage, seatAt, seatDeeds } from "./readTable";
 import { findDeeds, findHero, heroOfBlindBattle } from "./roles";
