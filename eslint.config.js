@@ -13,7 +13,7 @@ const ENGINE_IMPORTS = {
   evaluator: ["cards"],
   betting: ["cards", "evaluator"],
   equity: ["slices", "cards", "evaluator"],
-  icm: ["betting"],
+  icm: ["slices", "betting"],
   solver: ["slices", "cards", "evaluator", "betting", "equity", "icm"],
   opponents: ["slices", "cards", "evaluator", "betting", "equity", "icm", "solver"],
   tournament: ["slices", "cards", "evaluator", "betting", "equity", "icm", "solver", "opponents"],

@@ -11,9 +11,11 @@ import {
   type Card,
   type CardText
 } from "../cards";
-import { boardEvaluator, evaluateCards } from "../evaluator";
+import { boardEvaluator, evaluateCards, flushSuitOf } from "../evaluator";
 import { handsBySeat, namedCards, type HandLog } from "./handLog";
 import { BOARD_SIZES } from "./vocabulary";
+
+const HOLE_CARDS = 2;
 
 /** The strengths that one seat could have on one board, weakest first; null where anything is possible. */
 type Strengths = number[] | null;
@@ -25,33 +27,55 @@ export interface BoardReading {
   bySeat: Strengths[];
 }
 
-/** Every way to give the forgotten suits a value, using no card twice and none of `taken`. */
-function completions(texts: CardText[], taken: Card[]): Card[][] {
-  let ways: Card[][] = [[]];
-  for (const text of texts) {
-    const options = hasKnownSuit(text)
+/** Visits every way to give the forgotten suits a value, using no card twice and none of `taken`. */
+function eachCompletion(texts: CardText[], taken: Card[], visit: (reusedWay: Card[]) => void): void {
+  const optionsByPlace = texts.map((text) =>
+    hasKnownSuit(text)
       ? [parseCard(text)]
-      : SUITS.map((_, suit) => cardOf(rankOfText(text), suit)).filter((card) => !taken.includes(card));
-    const longer: Card[][] = [];
-    for (const way of ways) {
-      for (const card of options) if (!way.includes(card)) longer.push([...way, card]);
+      : SUITS.map((_, suit) => cardOf(rankOfText(text), suit)).filter((card) => !taken.includes(card))
+  );
+  const way: Card[] = [];
+  const isUsed = new Uint8Array(DECK_SIZE);
+  function fillFrom(place: number): void {
+    if (place === texts.length) return visit(way);
+    const options = optionsByPlace[place];
+    for (let index = 0; index < options.length; index++) {
+      const card = (way[place] = options[index]);
+      if (isUsed[card]) continue;
+      isUsed[card] = 1;
+      fillFrom(place + 1);
+      isUsed[card] = 0;
     }
-    ways = longer;
   }
+  fillFrom(0);
+}
+
+function completions(texts: CardText[], taken: Card[]): Card[][] {
+  const ways: Card[][] = [];
+  eachCompletion(texts, taken, (way) => ways.push(way.slice()));
   return ways;
 }
 
-/** Suits matter only to flushes, so boards play alike when the same cards share their possible flush suit. */
-function flushPatternOf(board: Card[]): number {
-  const placesBySuit = [0, 0, 0, 0];
-  const counts = [0, 0, 0, 0];
-  let flushSuit = -1;
-  for (let place = 0; place < board.length; place++) {
-    const suit = suitOf(board[place]);
-    placesBySuit[suit] |= 1 << place;
-    if (++counts[suit] === 3) flushSuit = suit;
-  }
-  return flushSuit < 0 ? 0 : placesBySuit[flushSuit] * SUITS.length + flushSuit;
+/**
+ * One board for each way that it could play. Suits matter only to flushes, so boards play alike when the same cards
+ * share their possible flush suit, and the suits that no known card has are all as good as one another.
+ */
+function distinctBoards(texts: CardText[], known: Card[]): Card[][] {
+  const kindOfSuit = SUITS.map((_, suit) =>
+    known.some((card) => suitOf(card) === suit) ? suit : SUITS.length
+  );
+  const byPattern = new Map<number, Card[]>();
+  eachCompletion(texts, known, (board) => {
+    const suit = flushSuitOf(board, HOLE_CARDS);
+    let pattern = 0;
+    if (suit >= 0) {
+      pattern = kindOfSuit[suit];
+      for (let place = 0; place < board.length; place++)
+        pattern = 2 * pattern + (suitOf(board[place]) === suit ? 1 : 0);
+    }
+    if (!byPattern.has(pattern)) byPattern.set(pattern, board.slice());
+  });
+  return [...byPattern.values()];
 }
 
 function pairsOf(cards: Card[]): Card[][] {
@@ -90,8 +114,7 @@ export function readBoards(log: HandLog, live: number[]): BoardReading[] {
   if (findImpossibleCard(seen) !== null) return [{ boardStrength: 0, bySeat: hands.map(() => null) }];
 
   const known = seen.filter(hasKnownSuit).map(parseCard);
-  const allBoards = completions(log.board.slice(0, BOARD_SIZES.river), known);
-  const boards = [...new Map(allBoards.map((board) => [flushPatternOf(board), board])).values()];
+  const boards = distinctBoards(log.board.slice(0, BOARD_SIZES.river), known);
   // On a doubtful board an unseen hand could be anything; trying them all on every board would be slow.
   const triesUnseen = boards.length === 1 && live.some((seat) => hands[seat] === null);
   const unseen = triesUnseen ? pairsOf(deckWithout(known)) : null;

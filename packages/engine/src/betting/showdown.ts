@@ -11,41 +11,57 @@ export interface Showdown {
 
 const FLUSHES: HandCategory[] = ["flush", "straightFlush", "royalFlush"];
 
-/** Whether the winners could share one strength that beats the least that each loser could have. */
-function couldWinTogether(
-  { boardStrength, bySeat }: BoardReading,
-  winners: number[],
-  losers: number[]
-): boolean {
-  const toBeat = Math.max(...losers.map((seat) => bySeat[seat]?.[0] ?? -Infinity));
-  const [first, ...rest] = winners.map((seat) => bySeat[seat]).filter((strengths) => strengths !== null);
-  if (first === undefined) return true;
-  // Two players cannot hold the same card, so they share a flush only by playing the board.
-  const isSharable = (strength: number): boolean =>
-    strength === boardStrength || !FLUSHES.includes(categoryOf(strength));
-  return first.some(
-    (strength) =>
-      strength > toBeat &&
-      rest.every((other) => other.includes(strength)) &&
-      (winners.length === 1 || isSharable(strength))
-  );
+interface Group {
+  seats: number[];
+  /** By board: the strengths that all of them could hold at once, weakest first; null where any is possible. */
+  shared: (number[] | null)[];
+}
+
+/** Two players cannot hold the same card, so they share a flush only by playing the board. */
+const isSharable = (strength: number, { boardStrength }: BoardReading): boolean =>
+  strength === boardStrength || !FLUSHES.includes(categoryOf(strength));
+
+function joinGroup({ seats, shared }: Group, seat: number, boards: BoardReading[]): Group {
+  return {
+    seats: [...seats, seat],
+    shared: boards.map((board, index) => {
+      const theirs = shared[index];
+      const own = board.bySeat[seat];
+      if (theirs?.length === 0) return theirs;
+      const both = theirs && own ? theirs.filter((strength) => own.includes(strength)) : (theirs ?? own);
+      return both && both.filter((strength) => isSharable(strength, board));
+    })
+  };
+}
+
+/** Whether the group could share one strength that beats the least that each loser could have. */
+function couldWin({ shared }: Group, losers: number[], boards: BoardReading[]): boolean {
+  return shared.some((strengths, index) => {
+    if (strengths === null) return true;
+    const best = strengths[strengths.length - 1];
+    const { bySeat } = boards[index];
+    return strengths.length > 0 && losers.every((seat) => best > (bySeat[seat]?.[0] ?? -Infinity));
+  });
 }
 
 function outcomesAmong(boards: BoardReading[], seats: number[]): number[][] {
-  const isPossible = (winners: number[], losers: number[]): boolean =>
-    boards.some((board) => couldWinTogether(board, winners, losers));
   // Only a group that can tie is grown further, which leaves few of the 511 groups of nine seats.
-  const groups: number[][] = [];
+  const groups: Group[] = [];
   for (const seat of seats) {
-    const grown = groups.map((group) => [...group, seat]).filter((group) => isPossible(group, []));
-    groups.push([seat], ...grown);
+    const grown = groups
+      .map((group) => joinGroup(group, seat, boards))
+      .filter((group) => couldWin(group, [], boards));
+    groups.push({ seats: [seat], shared: boards.map(({ bySeat }) => bySeat[seat]) }, ...grown);
   }
-  return groups.filter((group) =>
-    isPossible(
-      group,
-      seats.filter((seat) => !group.includes(seat))
+  return groups
+    .filter((group) =>
+      couldWin(
+        group,
+        seats.filter((seat) => !group.seats.includes(seat)),
+        boards
+      )
     )
-  );
+    .map((group) => group.seats);
 }
 
 const nameOf = ({ category, ranks }: MadeHand): string => `${category} ${ranks}`;

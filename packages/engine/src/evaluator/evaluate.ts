@@ -49,7 +49,7 @@ export function suitedRanksOf(cards: ArrayLike<Card>, suit: number): number {
 }
 
 /** The suit that these cards, with `wildCount` more of it, hold five of; -1 if none. */
-function flushSuitOf(cards: ArrayLike<Card>, wildCount: number): number {
+export function flushSuitOf(cards: ArrayLike<Card>, wildCount: number): number {
   let suitKey = NO_SUITS + wildCount * 0x1111;
   for (let index = cards.length - 1; index >= 0; index--) suitKey += SUIT_KEYS[cards[index]];
   return suitOfFlushBit(suitKey & FLUSH_BITS);

@@ -1,6 +1,7 @@
 import { bettingAfter, NOBODY, tryAction, type HandLog } from "../betting";
-import { fieldOf } from "./handField";
-import { riskMeter, type RiskReading } from "./riskMeter";
+import { runToEnd, type Sliced } from "../slices";
+import { fieldOf, type HandField } from "./handField";
+import { riskMeterInSlices, type RiskReading } from "./riskMeter";
 
 export interface HandMeterReading extends RiskReading {
   opponentSeat: number;
@@ -26,18 +27,32 @@ function measuredOpponent(log: HandLog, actionCount: number, stacks: number[]): 
   return aggressor ?? opponents.reduce((largest, seat) => (stacks[seat] > stacks[largest] ? seat : largest));
 }
 
+function* meterAgainst(field: HandField, hero: number, opponent: number): Sliced<HandMeterReading> {
+  const { tableStacks, otherStacks, payouts, approximate } = field;
+  const stacks = tableStacks.concat(otherStacks);
+  const heroRank = 1 + stacks.filter((stack) => stack > stacks[hero]).length;
+  const reading = yield* riskMeterInSlices({ stacks, payouts, hero, opponent });
+  return { ...reading, opponentSeat: opponent, approximate, heroRank };
+}
+
 /** The hero's meter as it stood after the hand's first actions, on the stacks that the hand began with. */
 export function handMeter(log: HandLog, actionCount: number): HandMeterReading | null {
   const field = fieldOf(log);
-  if (!field) return null;
-  const { tableStacks, otherStacks, payouts, approximate } = field;
-  const stacks = tableStacks.concat(otherStacks);
-  const heroStack = stacks[log.heroSeat];
-  const opponentSeat = measuredOpponent(log, actionCount, tableStacks);
-  return {
-    ...riskMeter({ stacks, payouts, hero: log.heroSeat, opponent: opponentSeat }),
-    opponentSeat,
-    approximate,
-    heroRank: 1 + stacks.filter((stack) => stack > heroStack).length
-  };
+  return (
+    field &&
+    runToEnd(meterAgainst(field, log.heroSeat, measuredOpponent(log, actionCount, field.tableStacks)))
+  );
+}
+
+/** `handMeter` after 0, 1, 2… actions, or none where it is null. A large field takes too long for one frame. */
+export function* handMeters(log: HandLog): Sliced<HandMeterReading[]> {
+  const field = fieldOf(log);
+  const readings: HandMeterReading[] = [];
+  for (let actionCount = 0; field && actionCount <= log.actions.length; actionCount++) {
+    yield;
+    const opponent = measuredOpponent(log, actionCount, field.tableStacks);
+    const known = readings.find(({ opponentSeat }) => opponentSeat === opponent);
+    readings.push(known ?? (yield* meterAgainst(field, log.heroSeat, opponent)));
+  }
+  return readings;
 }

@@ -1,4 +1,5 @@
-import { largeFieldEquities } from "./largeField";
+import type { Sliced } from "../slices";
+import { largeFieldEquities, type LargeField } from "./largeField";
 import { SMALL_FIELD, smallFieldEquities } from "./smallField";
 import type { IcmPrecision } from "./timeGrid";
 
@@ -18,29 +19,37 @@ function bustedPrize(openPayouts: readonly number[], start: number, bustedStarts
 }
 
 /** Malmuth-Harville equity at one table, sharing the work for the rest of the field between outcomes. */
-export function tableEquities(
+export function openTable(
   otherStacks: readonly number[],
   payouts: readonly number[],
   precision: IcmPrecision = "exact"
-): TableEquities {
+): { equitiesOf: TableEquities; warmUp: (tableStacks: readonly number[]) => Sliced<void> } {
   const others = otherStacks.filter(hasChips);
   const otherChips = sumOf(others);
-  let prepared = { seatCount: 0, totalChips: 0, equitiesOf: (_stacks: readonly number[]): number[] => [] };
+  let prepared: { seatCount: number; totalChips: number; field: LargeField } | undefined;
+
+  function largeFieldFor(survivors: readonly number[], seatCount: number): LargeField {
+    const totalChips = otherChips + sumOf(survivors);
+    if (
+      !prepared ||
+      seatCount > prepared.seatCount ||
+      Math.abs(totalChips - prepared.totalChips) > 0.1 * totalChips
+    ) {
+      const field = largeFieldEquities(others, payouts, { seatCount, totalChips, precision });
+      prepared = { seatCount, totalChips, field };
+    }
+    return prepared.field;
+  }
 
   function survivorEquities(survivors: number[], seatCount: number): number[] {
     if (survivors.length === 0 || payouts.length === 0) return survivors.map(() => 0);
     if (survivors.length + others.length <= SMALL_FIELD) {
       return smallFieldEquities(survivors.concat(others), payouts).slice(0, survivors.length);
     }
-    const totalChips = otherChips + sumOf(survivors);
-    if (seatCount > prepared.seatCount || Math.abs(totalChips - prepared.totalChips) > 0.1 * totalChips) {
-      const equitiesOf = largeFieldEquities(others, payouts, { seatCount, totalChips, precision });
-      prepared = { seatCount, totalChips, equitiesOf };
-    }
-    return prepared.equitiesOf(survivors);
+    return largeFieldFor(survivors, seatCount).equitiesOf(survivors);
   }
 
-  return (tableStacks, startStacks = tableStacks) => {
+  const equitiesOf: TableEquities = (tableStacks, startStacks = tableStacks) => {
     const survivors = tableStacks.filter(hasChips);
     const equities = survivorEquities(survivors, tableStacks.length);
     if (survivors.length === tableStacks.length) return equities;
@@ -51,7 +60,16 @@ export function tableEquities(
       hasChips(stack) ? equities[survivor++] : bustedPrize(openPayouts, startStacks[seat], bustedStarts)
     );
   };
+
+  function* warmUp(tableStacks: readonly number[]): Sliced<void> {
+    if (others.length > SMALL_FIELD && payouts.length > 0)
+      yield* largeFieldFor(tableStacks, tableStacks.length).warmUp();
+  }
+  return { equitiesOf, warmUp };
 }
+
+export const tableEquities = (...field: Parameters<typeof openTable>): TableEquities =>
+  openTable(...field).equitiesOf;
 
 /** Every player's Malmuth-Harville equity. Payouts run from first place, and may outnumber the players. */
 export const prizeEquities = (stacks: readonly number[], payouts: readonly number[]): number[] =>

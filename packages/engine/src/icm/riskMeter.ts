@@ -1,4 +1,5 @@
-import { tableEquities } from "./prizeEquities";
+import { runToEnd, type Sliced } from "../slices";
+import { openTable } from "./prizeEquities";
 
 export const RISK_BANDS = ["Low", "Medium", "High"] as const;
 export type RiskBand = (typeof RISK_BANDS)[number];
@@ -35,9 +36,12 @@ export function riskBand(risk: number): RiskBand {
 }
 
 /** What an all-in against one opponent puts at risk for the hero. */
-export function riskMeter({ stacks, payouts, hero, opponent }: RiskQuestion): RiskReading {
+export function* riskMeterInSlices({ stacks, payouts, hero, opponent }: RiskQuestion): Sliced<RiskReading> {
   const bystanders = stacks.filter((_, player) => player !== hero && player !== opponent);
-  const equitiesOf = tableEquities(bystanders, payouts);
+  const { equitiesOf, warmUp } = openTable(bystanders, payouts);
+  yield;
+  yield* warmUp([stacks[hero], stacks[opponent]]);
+  yield;
   const stake = Math.min(stacks[hero], stacks[opponent]);
   const [now, ifWin, ifLose] = [0, stake, -stake].map(
     (won) => equitiesOf([stacks[hero] + won, stacks[opponent] - won])[0]
@@ -59,3 +63,5 @@ export function riskMeter({ stacks, payouts, hero, opponent }: RiskQuestion): Ri
     stake
   };
 }
+
+export const riskMeter = (question: RiskQuestion): RiskReading => runToEnd(riskMeterInSlices(question));

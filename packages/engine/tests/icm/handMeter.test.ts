@@ -1,7 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { fieldOf, handMeter, riskMeter } from "../../src/icm";
+import { fieldOf, handMeter, handMeters, riskMeter } from "../../src/icm";
+import { runToEnd } from "../../src/slices";
 
 const PAYOUTS = [50, 30, 20];
 
@@ -110,4 +111,27 @@ test("there is no meter without the facts, or with facts that cannot all be true
   const impossible = [{ playersLeft: 3 }, { playersLeft: 5, averageStack: 4000 }];
   for (const change of [...lacking, ...impossible]) assert.equal(handMeter(handOf(change), 0), null);
   assert.equal(handMeter({ ...handOf(), tournament: null }, 0), null);
+});
+
+test("in slices, the meter after each action is the same, for a final table and for thousands", () => {
+  const actions = [
+    [0, "raise", 300],
+    [1, "raise", 900],
+    [2, "fold"],
+    [3, "allin", 4900]
+  ];
+  const ladder = Array.from({ length: 1500 }, (_, place) => 1e6 / (place + 1));
+  for (const field of [{}, { playersLeft: 10_000, averageStack: 5000, payouts: ladder }]) {
+    const hand = handOf({ actions, ...field });
+    const readings = runToEnd(handMeters(hand));
+    assert.deepEqual(
+      readings.map(({ opponentSeat }) => opponentSeat),
+      [2, 2, 1, 1, 3]
+    );
+    assert.deepEqual(
+      readings,
+      [0, 1, 2, 3, 4].map((actionCount) => handMeter(hand, actionCount))
+    );
+  }
+  assert.deepEqual(runToEnd(handMeters(handOf({ payouts: [] }))), []);
 });
