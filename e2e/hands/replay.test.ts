@@ -81,6 +81,9 @@ test("a Free user sees each price and can switch to BB, while equity and marks a
 test("an all-in shows its ICM price and verdict, then runs out by itself with exact equities", async () => {
   const page = await openReplay(BUBBLE_CALL, "Pro");
   await see(page, "Hand-for-hand");
+  await button(page, /^You, BB/).click();
+  await page.getByRole("dialog", { name: /Big blind/ }).waitFor();
+  await button(page, "Close").click();
   await button(page, "Review").click();
   await button(page, /You call/).click();
   await see(page, /^You need \d+%, not 38%$/);

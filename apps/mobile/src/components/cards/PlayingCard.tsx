@@ -1,7 +1,7 @@
 import type { CardText } from "@trainer/engine/cards";
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { AppText } from "@/components/kit";
 import { usePokerWords } from "@/i18n";
@@ -20,19 +20,23 @@ interface PlayingCardProps {
   dimmed?: boolean;
 }
 
+function CardBack({ shape }: { shape: ViewStyle }) {
+  const { t } = useTranslation("table");
+  const styles = useStyles();
+  return <View accessible role="img" aria-label={t("felt.faceDown")} style={[styles.back, shape]} />;
+}
+
 export const PlayingCard = memo(function PlayingCard({
   card,
   width,
   height = width * CARD_SHAPE,
   dimmed
 }: PlayingCardProps) {
-  const { t } = useTranslation("table");
   const words = usePokerWords();
   const styles = useStyles();
   const palette = usePalette();
   const shape = { width, height, borderRadius: width * 0.14 };
-  if (card === null)
-    return <View accessible role="img" aria-label={t("felt.faceDown")} style={[styles.back, shape]} />;
+  if (card === null) return <CardBack shape={shape} />;
 
   const suit = card[1] as SuitLetter;
   const colour = palette[dimmed ? "muted" : SUIT_LOOKS[suit].colour];

@@ -13,7 +13,6 @@ import { PayoutLadder } from "./PayoutLadder";
 import { BAND_TONES } from "./RiskMeter";
 
 interface MeterSheetProps {
-  visible: boolean;
   onClose: () => void;
   log: HandLog;
   reading: HandMeterReading;
@@ -22,10 +21,10 @@ interface MeterSheetProps {
   price?: AllInPrice | null;
 }
 
-export function MeterSheet({ visible, onClose, log, reading, seatName, price }: MeterSheetProps) {
+export function MeterSheet({ onClose, log, reading, seatName, price }: MeterSheetProps) {
   const { t } = useTranslation("icm");
   const format = useFormat();
-  const field = visible && fieldOf(log);
+  const field = fieldOf(log);
   if (!field) return null;
 
   const name = seatName(reading.opponentSeat);

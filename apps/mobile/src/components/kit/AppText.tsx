@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
 import { useTextStyle, type TextVariant, type Tone } from "@/theme";
@@ -11,7 +12,7 @@ interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = "body",
   tone = "text",
   bold,
@@ -30,7 +31,7 @@ export function AppText({
       style={[styles.base, textStyle, centered && styles.centered, tabular && styles.tabular, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1, includeFontPadding: false },

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
@@ -12,7 +13,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control or text beside it carries the name. */
-export function Icon({ name, tone = "text", size = 22 }: IconProps) {
+export const Icon = memo(function Icon({ name, tone = "text", size = 22 }: IconProps) {
   const stroke = usePalette()[tone];
   return (
     <View aria-hidden>
@@ -27,4 +28,4 @@ export function Icon({ name, tone = "text", size = 22 }: IconProps) {
       </Svg>
     </View>
   );
-}
+});

@@ -1,29 +1,23 @@
-import { handMeter } from "@trainer/engine/icm";
-import { memo, useDeferredValue, useMemo, useState } from "react";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { GlossarySheet } from "@/components/glossary/GlossarySheet";
-import { MeterSheet, RiskMeter, StageBadge } from "@/components/icm";
+import { RiskMeter, StageBadge } from "@/components/icm";
 import { AppText, Chip, IconButton, Row, useSurfaces } from "@/components/kit";
 import type { Replay } from "@/hooks/replay/useReplay";
-import { useFormat, type GlossaryTerm } from "@/i18n";
+import { useFormat } from "@/i18n";
 import { space } from "@/theme";
 
-type StandingProps = Pick<Replay, "hand" | "price" | "seatName" | "moveTo"> & { actionCount: number };
+import type { OpenSheet } from "./ReplaySheets";
 
-/** The stage and the meter as they stood. Opening an explanation stops the autoplay. */
-const Standing = memo(function Standing({ hand, actionCount, price, seatName, moveTo }: StandingProps) {
+interface StandingProps extends Pick<Replay, "hand" | "meter"> {
+  onOpen: (sheet: OpenSheet) => void;
+}
+
+/** The stage and the meter as they stood. */
+const Standing = memo(function Standing({ hand, meter, onOpen }: StandingProps) {
   const format = useFormat();
-  const [term, setTerm] = useState<GlossaryTerm | null>(null);
-  const [isExplaining, setIsExplaining] = useState(false);
-  const reading = useMemo(() => handMeter(hand, actionCount), [hand, actionCount]);
   const stage = hand.tournament?.stage;
-
-  function pauseTo(open: () => void) {
-    moveTo((step) => step);
-    open();
-  }
-  if (!stage && !reading) {
+  if (!stage && !meter) {
     return (
       <AppText variant="small" tone="muted">
         {format.date(hand.playedAt)}
@@ -32,24 +26,13 @@ const Standing = memo(function Standing({ hand, actionCount, price, seatName, mo
   }
   return (
     <>
-      {stage && <StageBadge stage={stage} onPress={() => pauseTo(() => setTerm(stage))} />}
-      <GlossarySheet term={term} onClose={() => setTerm(null)} />
-      {reading && (
-        <>
-          <RiskMeter
-            band={reading.band}
-            approximate={reading.approximate}
-            onPress={() => pauseTo(() => setIsExplaining(true))}
-          />
-          <MeterSheet
-            visible={isExplaining}
-            onClose={() => setIsExplaining(false)}
-            log={hand}
-            reading={reading}
-            seatName={seatName}
-            price={price}
-          />
-        </>
+      {stage && <StageBadge stage={stage} onPress={() => onOpen({ name: "glossary", term: stage })} />}
+      {meter && (
+        <RiskMeter
+          band={meter.band}
+          approximate={meter.approximate}
+          onPress={() => onOpen({ name: "meter" })}
+        />
       )}
     </>
   );
@@ -84,14 +67,12 @@ const Switches = memo(function Switches({ canReveal, revealAll, onRevealAll, uni
   );
 });
 
-export function ReplayBar({ replay }: { replay: Replay }) {
-  const { hand, price, seatName, moveTo, revealAll, onRevealAll, unit, onUnit } = replay;
-  // The meter of a large field takes a frame or so, which a step does not wait for.
-  const actionCount = useDeferredValue(replay.frame.actionCount);
+export function ReplayBar({ replay, onOpen }: { replay: Replay; onOpen: (sheet: OpenSheet) => void }) {
+  const { hand, meter, revealAll, onRevealAll, unit, onUnit } = replay;
   return (
     <Row gap="xs" style={BAR}>
       <Row fill>
-        <Standing {...{ hand, actionCount, price, seatName, moveTo }} />
+        <Standing {...{ hand, meter, onOpen }} />
       </Row>
       <Switches canReveal={hand.opponentCards.length > 0} {...{ revealAll, onRevealAll, unit, onUnit }} />
     </Row>

@@ -1,9 +1,11 @@
 import type { AllInVerdict } from "@trainer/engine/solver";
 import type { Feature } from "@trainer/shared/rules";
 
-import { VerdictSheet } from "@/components/icm";
+import { GlossarySheet } from "@/components/glossary/GlossarySheet";
+import { MeterSheet, VerdictSheet } from "@/components/icm";
 import { UpgradeSheet } from "@/components/plans";
 import type { Replay } from "@/hooks/replay/useReplay";
+import type { GlossaryTerm } from "@/i18n";
 import type { TimedDecision } from "@/utilities/replay/timeline";
 
 import { DetailsSheet } from "./DetailsSheet";
@@ -11,7 +13,8 @@ import { MarkSheet } from "./MarkSheet";
 import { ReviewSheet } from "./ReviewSheet";
 
 export type OpenSheet =
-  | { name: "review" | "details" }
+  | { name: "review" | "details" | "meter" }
+  | { name: "glossary"; term: GlossaryTerm }
   | { name: "mark"; decision: TimedDecision }
   | { name: "verdict"; verdict: AllInVerdict }
   | { name: "upgrade"; feature: Feature };
@@ -29,7 +32,7 @@ interface ReplaySheetsProps extends ReplayExits {
 }
 
 export function ReplaySheets({ sheet, replay, onClose, onBack, onEdit, onAskCoach }: ReplaySheetsProps) {
-  const { hand } = replay;
+  const { hand, meter, price, seatName } = replay;
   const leaveBy = (exit: () => void) => () => {
     onClose();
     exit();
@@ -46,6 +49,10 @@ export function ReplaySheets({ sheet, replay, onClose, onBack, onEdit, onAskCoac
         <MarkSheet hand={hand} actionIndex={actionIndex} title={replay.narrate(step)} onClose={onClose} />
       );
     }
+    case "glossary":
+      return <GlossarySheet term={sheet.term} onClose={onClose} />;
+    case "meter":
+      return meter && <MeterSheet log={hand} reading={meter} {...{ price, seatName, onClose }} />;
     case "verdict":
       return <VerdictSheet log={hand} verdicts={[sheet.verdict]} onClose={onClose} />;
     case "upgrade":

@@ -1,5 +1,5 @@
 import { BOARD_SIZES } from "@trainer/engine/betting";
-import type { CardText } from "@trainer/engine/cards";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -9,22 +9,29 @@ import type { Box } from "@/utilities/table/tableGeometry";
 
 const PLACES = Array.from({ length: BOARD_SIZES.river }, (_, place) => place);
 
-export function Board({ box, cards }: { box: Box; cards: CardText[] }) {
+interface BoardProps {
+  box: Box;
+  /** As in "Ah Kd 7c": a plain value, so that the board redraws only when a card comes. */
+  cards: string;
+}
+
+export const Board = memo(function Board({ box, cards }: BoardProps) {
   const { t } = useTranslation("table");
   const styles = useStyles();
+  const faces = cards.split(" ");
   const size = { width: box.width * 0.187, height: box.height };
   return (
     <View role="group" aria-label={t("felt.board")} style={[styles.board, box]}>
       {PLACES.map((place) =>
-        place < cards.length ? (
-          <PlayingCard key={place} card={cards[place]} {...size} />
+        faces[place] ? (
+          <PlayingCard key={place} card={faces[place]} {...size} />
         ) : (
           <View key={place} style={[styles.place, size, { borderRadius: size.width * 0.14 }]} />
         )
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   board: { position: "absolute", flexDirection: "row", justifyContent: "space-between" },

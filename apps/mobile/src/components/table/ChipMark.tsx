@@ -1,9 +1,10 @@
+import { memo } from "react";
 import Svg, { Circle } from "react-native-svg";
 
 import { usePalette, type Tone } from "@/theme";
 
 /** A poker chip seen from above. */
-export function ChipMark({ size, tone }: { size: number; tone: Tone }) {
+export const ChipMark = memo(function ChipMark({ size, tone }: { size: number; tone: Tone }) {
   const palette = usePalette();
   return (
     <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -20,4 +21,4 @@ export function ChipMark({ size, tone }: { size: number; tone: Tone }) {
       <Circle cx={12} cy={12} r={5.2} fill="none" stroke={palette.felt} strokeWidth={1.2} />
     </Svg>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ComponentProps } from "react";
+import { memo, type ComponentProps } from "react";
 
 import { AppText } from "@/components/kit";
 
@@ -7,7 +7,7 @@ interface FeltTextProps extends ComponentProps<typeof AppText> {
 }
 
 /** Text on the table. Like the cards, it grows with the table and not with the device's text size. */
-export function FeltText({ size, style, ...rest }: FeltTextProps) {
+export const FeltText = memo(function FeltText({ size, style, ...rest }: FeltTextProps) {
   return (
     <AppText
       numberOfLines={1}
@@ -16,4 +16,4 @@ export function FeltText({ size, style, ...rest }: FeltTextProps) {
       style={[{ fontSize: size, lineHeight: size * 1.18 }, style]}
     />
   );
-}
+});

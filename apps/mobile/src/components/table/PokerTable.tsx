@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useFormat, usePokerWords } from "@/i18n";
 import { tableGeometry, type Size } from "@/utilities/table/tableGeometry";
 
+import { AfterPaint } from "./AfterPaint";
 import { Board } from "./Board";
 import { Felt } from "./Felt";
 import { Pots } from "./Pots";
@@ -29,7 +30,7 @@ interface PokerTableProps {
   /** Five characters at most, such as an equity. */
   seatNote?: (seat: number) => string | undefined;
   /** Keep it the same function between frames, or every seat redraws. */
-  onSeatPress?: (seat: number) => void;
+  onSeatPress: (seat: number) => void;
 }
 
 function moodOf({ seat, folded, won }: SeatFrame, toAct: number | null): SeatMood {
@@ -73,6 +74,8 @@ function TableTop({
   const geometry = useMemo(() => tableGeometry(room, chairCount), [room, chairCount]);
   const { scale } = geometry;
   const chairOf = (seat: number) => chairs?.bySeat[seat] ?? seat;
+  // A new hand changes every seat, and the hero's cards do not wait for the other eight.
+  const isNewHand = frame.actionCount === 0;
 
   const stackOf = ({ chips, allIn }: SeatFrame) => {
     if (chips === null) return t("felt.unknownStack");
@@ -83,7 +86,7 @@ function TableTop({
     <>
       <Felt box={geometry.felt} scale={scale} />
       <Pots box={geometry.pots} scale={scale} total={frame.pot} pots={frame.pots} amounts={amounts} />
-      <Board box={geometry.board} cards={frame.board} />
+      <Board box={geometry.board} cards={frame.board.join(" ")} />
       {frame.seats.map((player) => {
         const { seat, chips, lastAction, won, shown } = player;
         const place = (chairOf(seat) - chairOf(heroSeat) + chairCount) % chairCount;
@@ -92,23 +95,29 @@ function TableTop({
         const inFront = won > 0 ? won : player.wager;
         return (
           <Fragment key={place}>
-            <Seat
-              seat={seat}
-              box={geometry.chairs[place].seat}
-              scale={scale}
-              mood={moodOf(player, frame.toAct)}
-              isHero={isHero}
-              position={position}
-              name={isHero ? t("felt.you") : seatName?.(seat)}
-              stack={stackOf(player)}
-              depth={unit === "both" && chips ? format.bigBlinds(chips / frame.bigBlind) : undefined}
-              cards={((isHero || shown || revealAll) && player.cards?.join(" ")) || undefined}
-              deed={
-                lastAction && !shown && won === 0 ? (lastAction.allIn ? "allIn" : lastAction.type) : undefined
-              }
-              note={seatNote?.(seat)}
-              onPress={onSeatPress}
-            />
+            <AfterPaint unless={isHero || !isNewHand}>
+              <Seat
+                seat={seat}
+                box={geometry.chairs[place].seat}
+                scale={scale}
+                mood={moodOf(player, frame.toAct)}
+                isHero={isHero}
+                position={position}
+                name={isHero ? t("felt.you") : seatName?.(seat)}
+                stack={stackOf(player)}
+                depth={unit === "both" && chips ? format.bigBlinds(chips / frame.bigBlind) : undefined}
+                cards={((isHero || shown || revealAll) && player.cards?.join(" ")) || undefined}
+                deed={
+                  lastAction && !shown && won === 0
+                    ? lastAction.allIn
+                      ? "allIn"
+                      : lastAction.type
+                    : undefined
+                }
+                note={seatNote?.(seat)}
+                onPress={onSeatPress}
+              />
+            </AfterPaint>
             <SeatFront
               chair={geometry.chairs[place]}
               scale={scale}

@@ -29,7 +29,7 @@ interface SeatProps extends SeatPlateProps {
   cards: string | undefined;
   deed: keyof typeof DEED_TONES | undefined;
   note: string | undefined;
-  onPress: ((seat: number) => void) | undefined;
+  onPress: (seat: number) => void;
 }
 
 export const Seat = memo(function Seat({ seat, box, cards, deed, note, onPress, ...plate }: SeatProps) {
@@ -109,14 +109,10 @@ export const Seat = memo(function Seat({ seat, box, cards, deed, note, onPress, 
     mood === "acting" && t("felt.toAct")
   ];
   const label = format.list(facts.filter((fact) => typeof fact === "string"));
-  return onPress ? (
+  return (
     <Tappable aria-label={label} style={[styles.seat, box]} onPress={() => onPress(seat)}>
       {content}
     </Tappable>
-  ) : (
-    <View accessible role="group" aria-label={label} style={[styles.seat, box]}>
-      {content}
-    </View>
   );
 });
 

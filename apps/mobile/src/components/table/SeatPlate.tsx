@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 
 import { themedStyles } from "@/theme";
@@ -18,7 +19,15 @@ export interface SeatPlateProps {
   depth: string | undefined;
 }
 
-export function SeatPlate({ scale, mood, isHero, position, name, stack, depth }: SeatPlateProps) {
+export const SeatPlate = memo(function SeatPlate({
+  scale,
+  mood,
+  isHero,
+  position,
+  name,
+  stack,
+  depth
+}: SeatPlateProps) {
   const styles = useStyles();
   const tone = mood === "folded" ? "muted" : "text";
   const shape = {
@@ -49,7 +58,7 @@ export function SeatPlate({ scale, mood, isHero, position, name, stack, depth }:
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   plate: { alignItems: "center", justifyContent: "center", borderWidth: 1, backgroundColor: palette.card },

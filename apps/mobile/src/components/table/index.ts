@@ -1,2 +1,3 @@
+export { AfterPaint } from "./AfterPaint";
 export { PokerTable } from "./PokerTable";
 export type { TableUnit } from "./useTableAmounts";

@@ -1,5 +1,6 @@
 import type { TableFrame } from "@trainer/engine/betting";
-import { allInPrice, type AllInPrice } from "@trainer/engine/solver";
+import type { HandMeterReading } from "@trainer/engine/icm";
+import type { AllInPrice } from "@trainer/engine/solver";
 import type { RecordOf } from "@trainer/shared/schemas";
 import { useCallback, useMemo, useState } from "react";
 import { z } from "zod";
@@ -23,6 +24,7 @@ import {
 import { useAccount } from "../account/useAccount";
 import { useUserValue } from "../records/useUserValue";
 import { useEquities, type Equities } from "./useEquities";
+import { useHandRisks } from "./useHandRisks";
 import { usePlayback, type Playback } from "./usePlayback";
 
 const unitSchema = z.enum(AMOUNT_UNITS);
@@ -34,6 +36,7 @@ export interface Replay extends Playback {
   decision: TimedDecision | undefined;
   /** Where that decision is against an all-in. */
   price: AllInPrice | null;
+  meter: HandMeterReading | undefined;
   equities: Equities | undefined;
   /** There is an equity to show here, but the plan lacks it. */
   isEquityLocked: boolean;
@@ -61,6 +64,7 @@ export function useReplay(hand: RecordOf<"hand">, firstAction: number | undefine
   const playback = usePlayback(timeline, firstStep);
   const frame = timeline.steps[playback.step];
   const decision = decisionAt(timeline, playback.step);
+  const risks = useHandRisks(hand);
   const open = openHandsAt(frame, hand.heroSeat, revealAll);
   const amounts = useMemo(() => amountWriter(format, hand, unit), [format, hand, unit]);
 
@@ -70,7 +74,8 @@ export function useReplay(hand: RecordOf<"hand">, firstAction: number | undefine
     timeline,
     frame,
     decision,
-    price: useMemo(() => (decision ? allInPrice(hand, decision.actionIndex) : null), [hand, decision]),
+    price: (decision && risks?.prices[decision.actionIndex]) ?? null,
+    meter: risks?.meters[frame.actionCount],
     equities: useEquities(hasEquity ? open : null),
     isEquityLocked: open !== null && !hasEquity,
     revealAll,

@@ -1,4 +1,4 @@
-import { dealHand } from "@trainer/engine/tournament";
+import { dealHand, type RunState } from "@trainer/engine/tournament";
 import { useEffect, useState } from "react";
 
 import { newId } from "@/services/newId";
@@ -18,6 +18,11 @@ export interface Dealer {
   retry: () => void;
 }
 
+export const dealNext = (run: RunState): Partial<Sitting> => ({
+  run: dealHand(run, secureRandom),
+  nextDealId: newId()
+});
+
 /** Deals the next hand as soon as it is wanted and permitted. A change of plan asks afresh. */
 export function useDealer({ run, nextDealId }: Sitting, isWanted: boolean): Dealer {
   const askPermit = useDealPermit();
@@ -32,8 +37,7 @@ export function useDealer({ run, nextDealId }: Sitting, isWanted: boolean): Deal
     let isCurrent = true;
     void askPermit(nextDealId).then((answer) => {
       if (!isCurrent) return;
-      if (answer === "allowed")
-        change(run, () => ({ run: dealHand(run, secureRandom), nextDealId: newId() }));
+      if (answer === "allowed") change(run, (now) => dealNext(now.run));
       else setRefused({ question, refusal: answer });
     });
     return () => {

@@ -36,12 +36,12 @@ export function useHandPlayback(run: RunState, isFast: boolean, isPaused: boolea
   useEffect(() => {
     if (isPaused || (isCaughtUp && turn !== "opponent")) return;
     if (isSkipping)
-      return runInSlices(playOpponentsOut(run, secureRandom), (played) =>
-        change(run, () => ({ run: played }))
+      return runInSlices(playOpponentsOut(run, secureRandom), ({ hand }) =>
+        change(run, (now) => ({ run: { ...now.run, hand } }))
       );
     const timer = setTimeout(
       () => {
-        if (isCaughtUp) change(run, () => ({ run: playOpponentMove(run, secureRandom) }));
+        if (isCaughtUp) change(run, (now) => ({ run: playOpponentMove(now.run, secureRandom) }));
         else setCursor({ hand, index: index + 1 });
       },
       pauseAfter(all[index].event, isFast)

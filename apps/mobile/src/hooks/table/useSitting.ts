@@ -4,6 +4,7 @@ import { useCallback, useSyncExternalStore } from "react";
 
 import { useWorkspace } from "@/providers/WorkspaceProvider";
 import type { StoredValue, ValueState } from "@/storage/storedValues";
+import { isSameMoment } from "@/utilities/table/runProgress";
 import { sittingSchema, type Sitting } from "@/utilities/table/sitting";
 
 const ignoreChanges = () => () => {};
@@ -22,7 +23,7 @@ export function useSittingChange(): (seen: RunState, change: (sitting: Sitting) 
   return useCallback(
     (seen, change) => {
       const sitting = store.state.get().value;
-      if (sitting?.run === seen) void store.set({ ...sitting, ...change(sitting) });
+      if (sitting && isSameMoment(sitting.run, seen)) void store.set({ ...sitting, ...change(sitting) });
     },
     [store]
   );

@@ -14,9 +14,10 @@ import { secureRandom } from "@/services/secureRandom";
 import { leaveHand } from "@/utilities/table/runProgress";
 import type { Sitting } from "@/utilities/table/sitting";
 
+import { useAccount } from "../account/useAccount";
 import { useUserValue } from "../records/useUserValue";
 import { useSlicedWork } from "../useSlicedWork";
-import { useDealer, type Dealer } from "./useDealer";
+import { dealNext, useDealer, type Dealer } from "./useDealer";
 import { useHandKeeper, type HandKeeper } from "./useHandKeeper";
 import { useHandPlayback, type HandPlayback } from "./useHandPlayback";
 import { useLateReviews } from "./useLateReviews";
@@ -57,6 +58,7 @@ function phaseOf({ turn, isCaughtUp }: HandPlayback, isNewStage: boolean): Table
 export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
   const { run } = sitting;
   const change = useSittingChange();
+  const { allows } = useAccount();
   const fastPlay = useUserValue("fastPlay", fastPlaySchema);
   const isFast = fastPlay.value === true;
   const standing = useMemo(() => standingOf(run), [run]);
@@ -78,8 +80,10 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
 
   function nextHand() {
     const next = leaveHand(sitting, secureRandom, review);
-    if (next.run.state === "Active") change(run, () => next);
-    else void ending.end(sitting, next);
+    if (next.run.state !== "Active") return void ending.end(sitting, next);
+    // With nobody to ask and nothing to announce, the table goes straight to the new cards.
+    const dealsAtOnce = allows("offlineTraining") && standingOf(next.run).stage === sitting.announcedStage;
+    change(run, () => (dealsAtOnce ? { ...next, ...dealNext(next.run) } : next));
   }
 
   return {
@@ -95,7 +99,7 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
     isFast,
     toggleFast: () => void fastPlay.set(!isFast),
     acknowledgeStage: () => change(run, () => ({ announcedStage: standing.stage })),
-    act: (move) => change(run, () => ({ run: playHeroMove(run, move) })),
+    act: (move) => change(run, (now) => ({ run: playHeroMove(now.run, move) })),
     saveHand,
     nextHand
   };

@@ -40,6 +40,10 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
     },
     [moveTo]
   );
+  const explainSeat = useCallback(
+    (seat: number) => open({ name: "glossary", term: timeline.steps[0].seats[seat].position }),
+    [open, timeline]
+  );
   const header = useMemo(
     () => ({
       title: t(`editor:source.${hand.source}`),
@@ -67,7 +71,7 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
   const Layout = isWide ? Row : Column;
   return (
     <Screen fixed wide {...header} onBack={exits.onBack}>
-      <ReplayBar replay={replay} />
+      <ReplayBar replay={replay} onOpen={open} />
       <Layout fill gap="none" align="stretch" style={isWide && WIDE}>
         <PokerTable
           frame={replay.frame}
@@ -76,6 +80,7 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
           formatAmount={hand.currency === null ? undefined : replay.amounts.plain}
           revealAll={replay.revealAll}
           seatNote={seatNote}
+          onSeatPress={explainSeat}
         />
         <Column gap="none" style={[CONTROLS, isWide && SIDEBAR]}>
           {isWide && (

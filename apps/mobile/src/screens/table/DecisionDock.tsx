@@ -27,7 +27,6 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
   const { canFold, canCheck, callTo, callAmount, raiseType, minTo, maxTo } = legalMoves(betting);
   const presets = useMemo(() => sizePresets(betting), [betting]);
   const [wager, setWager] = useState(presets.find(({ kind }) => kind !== "min")?.to ?? minTo);
-  const [hasActed, setHasActed] = useState(false);
   const [confirming, setConfirming] = useState<Move["type"] | null>(null);
   const [allInTaps, setAllInTaps] = useState(0);
   const isArmed = useArmed(String(allInTaps));
@@ -41,7 +40,6 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
       setConfirming(move.type);
       setAllInTaps(allInTaps + 1);
     } else {
-      setHasActed(true);
       onAct(move);
     }
   }
@@ -54,7 +52,7 @@ export function DecisionDock({ betting, narration, price, onAct }: DecisionDockP
         kind={isConfirming ? "danger" : isRaise ? "primary" : "secondary"}
         label={isConfirming ? t("act.confirm") : label}
         detail={amount === undefined ? undefined : isConfirming ? actionLabel("allin") : format.chips(amount)}
-        disabled={!isArmed || hasActed || (move.type === "fold" && !canFold)}
+        disabled={!isArmed || (move.type === "fold" && !canFold)}
         onPress={() => press(move)}
         style={TIGHT}
       />

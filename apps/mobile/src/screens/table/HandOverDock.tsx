@@ -1,5 +1,4 @@
 import type { TableFrame } from "@trainer/engine/betting";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
@@ -35,8 +34,7 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
   const format = useFormat();
   const surfaces = useSurfaces();
   const { used, limit } = useAccount().usage;
-  const [isLeaving, setIsLeaving] = useState(false);
-  const isArmed = useArmed() && !isLeaving;
+  const isArmed = useArmed();
   const { review, keeper } = play;
   const { log, frames } = play.playback;
   const last = frames[frames.length - 1];
@@ -45,10 +43,6 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
   const isLast = endsRun(last, log);
   const verdict = review?.verdicts.at(-1);
 
-  function leave() {
-    setIsLeaving(true);
-    play.nextHand();
-  }
   const buttons = (
     <>
       <Button
@@ -64,7 +58,7 @@ export function HandOverDock({ play, narrate, onOpenVerdict }: HandOverDockProps
         label={t(isLast ? "over.summary" : "over.next")}
         detail={limit === null || isLast ? undefined : t("train:counter.used", { used, limit })}
         disabled={!isArmed}
-        onPress={leave}
+        onPress={play.nextHand}
         style={{ flex: 1.4 }}
       />
     </>

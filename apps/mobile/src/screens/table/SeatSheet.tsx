@@ -14,7 +14,7 @@ interface SeatSheetProps {
   onClose: () => void;
 }
 
-/** How a seat has played so far, and what its position means. */
+/** What a seat's position means, and how its player has played so far. */
 export function SeatSheet({ name, position, stats, onClose }: SeatSheetProps) {
   const { t } = useTranslation("table");
   const format = useFormat();
@@ -22,29 +22,30 @@ export function SeatSheet({ name, position, stats, onClose }: SeatSheetProps) {
   const rates = ratesOf(stats);
   const place = explain(position);
   return (
-    <Sheet visible title={name} onClose={onClose}>
-      {stats.hands === 0 ? (
-        <AppText tone="muted">{t("seat.unseen")}</AppText>
-      ) : (
-        <Panel title={t("seat.seen", { count: stats.hands })}>
-          {RATES.map((kind) => {
-            const rate = rates[kind];
-            return (
-              <StatLine
-                key={kind}
-                label={t(`seat.${kind}`)}
-                value={rate === null ? t("seat.noRate") : format.percent(rate)}
-              />
-            );
-          })}
-          <StatLine label={t("seat.showdowns")} value={format.number(stats.showdowns)} />
-          <AppText variant="small" tone="muted">
-            {explain("vpip").meaning}
-          </AppText>
-        </Panel>
-      )}
-      <Panel title={place.title}>
-        <AppText>{place.meaning}</AppText>
+    <Sheet visible title={place.title} onClose={onClose}>
+      <AppText>{place.meaning}</AppText>
+      <Panel title={name}>
+        <AppText variant="small" tone="muted">
+          {stats.hands === 0 ? t("seat.unseen") : t("seat.seen", { count: stats.hands })}
+        </AppText>
+        {stats.hands > 0 && (
+          <>
+            {RATES.map((kind) => {
+              const rate = rates[kind];
+              return (
+                <StatLine
+                  key={kind}
+                  label={t(`seat.${kind}`)}
+                  value={rate === null ? t("seat.noRate") : format.percent(rate)}
+                />
+              );
+            })}
+            <StatLine label={t("seat.showdowns")} value={format.number(stats.showdowns)} />
+            <AppText variant="small" tone="muted">
+              {explain("vpip").meaning}
+            </AppText>
+          </>
+        )}
       </Panel>
     </Sheet>
   );

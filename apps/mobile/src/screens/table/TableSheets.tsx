@@ -34,9 +34,7 @@ export function TableSheets({ open, play, seating, onClose }: TableSheetsProps) 
     case "menu":
       return <TableMenuSheet play={play} onClose={onClose} />;
     case "meter":
-      return (
-        reading && <MeterSheet visible {...{ log, reading, price, onClose }} seatName={seating.seatName} />
-      );
+      return reading && <MeterSheet {...{ log, reading, price, onClose }} seatName={seating.seatName} />;
     case "verdict":
       return <VerdictSheet log={log} verdicts={play.review?.verdicts ?? []} onClose={onClose} />;
     case "seat":

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Column, Notice, Row } from "@/components/kit";
-import { PokerTable } from "@/components/table";
+import { AfterPaint, PokerTable } from "@/components/table";
 import { useSeating } from "@/hooks/table/useSeating";
 import { useTablePlay } from "@/hooks/table/useTablePlay";
 import { usePokerWords, type GlossaryTerm } from "@/i18n";
@@ -46,21 +46,25 @@ export const TableView = memo(function TableView({
   const narrate = (frame: TableFrame) => words.narrate(frame, { heroSeat, seatName });
 
   const standing = (
-    <View>
-      <TableHeader
-        stage={play.standing.stage}
-        band={play.risk.reading?.band}
-        onBack={onBack}
-        onOpen={setSheet}
-      />
-      <StandingStrip standing={play.standing} onExplain={explain} />
-    </View>
+    <AfterPaint>
+      <View>
+        <TableHeader
+          stage={play.standing.stage}
+          band={play.risk.reading?.band}
+          onBack={onBack}
+          onOpen={setSheet}
+        />
+        <StandingStrip standing={play.standing} onExplain={explain} />
+      </View>
+    </AfterPaint>
   );
   const dock = (
-    <Column gap="xs" style={styles.dock}>
-      {writeFailed && <Notice kind="error" message={t("notKept")} />}
-      <TableDock play={play} narrate={narrate} onOpenVerdict={() => setSheet({ kind: "verdict" })} />
-    </Column>
+    <AfterPaint>
+      <Column gap="xs" style={styles.dock}>
+        {writeFailed && <Notice kind="error" message={t("notKept")} />}
+        <TableDock play={play} narrate={narrate} onOpenVerdict={() => setSheet({ kind: "verdict" })} />
+      </Column>
+    </AfterPaint>
   );
   const table = (
     <PokerTable
@@ -77,7 +81,9 @@ export const TableView = memo(function TableView({
           {table}
           <Column style={styles.sidebar}>
             {standing}
-            <HandStory frames={frames} narrate={narrate} />
+            <AfterPaint>
+              <HandStory frames={frames} narrate={narrate} />
+            </AfterPaint>
             {dock}
           </Column>
         </Row>

@@ -1,5 +1,11 @@
 import type { RandomSource } from "@trainer/engine/cards";
-import { finishHand, handToReview, recordReview, type HandReview } from "@trainer/engine/tournament";
+import {
+  finishHand,
+  handToReview,
+  recordReview,
+  type HandReview,
+  type RunState
+} from "@trainer/engine/tournament";
 
 import type { Sitting } from "./sitting";
 
@@ -25,3 +31,7 @@ export function settleReview(
 ): RunProgress {
   return { run: recordReview(run, hand, review), unreviewed: others };
 }
+
+/** Whether no card has been dealt and no move made between the two. A review may have been counted. */
+export const isSameMoment = (run: RunState, other: RunState): boolean =>
+  run.chairs === other.chairs && run.hand === other.hand && run.state === other.state;

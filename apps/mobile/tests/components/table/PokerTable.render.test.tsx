@@ -17,7 +17,7 @@ const { frames } = replayHand(
 );
 
 async function draw(frame, props = {}) {
-  await renderInApp(<PokerTable frame={frame} heroSeat={0} {...props} />);
+  await renderInApp(<PokerTable frame={frame} heroSeat={0} onSeatPress={() => {}} {...props} />);
   fireEvent(screen.getByTestId("poker-table"), "layout", {
     nativeEvent: { layout: { width: 356, height: 360 } }
   });
