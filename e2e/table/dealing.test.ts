@@ -5,7 +5,7 @@ import { ENDPOINTS } from "@trainer/shared/schemas";
 
 import { createUser, openSignedIn } from "../support/accounts";
 import { startSuite } from "../support/suite";
-import { button, HAND_OVER, heroSeat, playHandOut, see } from "./playing";
+import { button, HAND_OVER, heroSeat, leaveHand, playHandOut, see } from "./playing";
 import { storedSitting } from "./storedRun";
 
 const app = await startSuite();
@@ -20,7 +20,7 @@ test("check 1: the twentieth hand fills the counter, and the next deal shows the
   await button(page, /Turbo 6-max/).click();
   await playHandOut(page);
   await see(page, "20 / 20 today");
-  await button(page, HAND_OVER).click();
+  await leaveHand(page);
   await see(page, PROMPT);
   assert.equal((await storedSitting(page, user)).run.hand, null);
 
@@ -69,7 +69,7 @@ test("offline, a Pro player is dealt hand after hand", async () => {
   await page.context().setOffline(true);
   await button(page, /Turbo 2-max/).click();
   await playHandOut(page);
-  await button(page, HAND_OVER).click();
+  await leaveHand(page);
   await playHandOut(page);
   assert.equal((await storedSitting(page, user)).run.handsPlayed, 1);
 });
@@ -97,7 +97,7 @@ test("closed at each step of a hand, the app resumes it with the same cards and 
   await button(page, /Turbo 2-max/).click();
   await heroSeat(page).waitFor();
   const { deal } = (await storedSitting(page, user)).run.hand!;
-  const moves = /^(Check|Call|Tap again)/;
+  const moves = /^(Check$|Call \d|Tap again)/;
 
   for (;;) {
     const before = (await storedSitting(page, user)).run.hand!;

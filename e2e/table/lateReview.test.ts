@@ -54,7 +54,7 @@ async function sitAfterAllIn(heroChips: (chips: number) => boolean) {
     const savedVerdicts = async () => (await recordsOf(user, "hand")).flatMap((hand) => hand.allInVerdicts);
     const saved = await eventually(savedVerdicts, (found) => found.length > 0);
     const outline = ({ actionIndex, judgement }) => [actionIndex, judgement];
-    assert.deepEqual((saved as typeof verdicts).map(outline), verdicts.map(outline));
+    assert.deepEqual(saved.map(outline), verdicts.map(outline));
   }
   return { page, stored, assertNothingLost };
 }

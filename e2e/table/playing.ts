@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { setTimeout } from "node:timers/promises";
 
-import type { RecordKind } from "@trainer/shared/schemas";
-import type { Page } from "playwright-core";
+import type { RecordKind, RecordOf } from "@trainer/shared/schemas";
+import type { Locator, Page } from "playwright-core";
 
 import type { User } from "../support/accounts";
 
@@ -17,26 +17,49 @@ export const heroSeat = (page: Page) =>
   page.getByRole("button", { name: /^You, .* of (clubs|diamonds|hearts|spades)/ });
 
 export const HAND_OVER = /^(Next hand|See summary)/;
-export const GIVE_UP = /^(Fold|Check|Skip to the end)$/;
+const GIVE_UP = /^(Fold|Check|Skip to the end|Deal|Try again)$/;
 
-/** Taps the last of these controls whenever one is offered, until the hand is over. */
-export async function playHandOut(page: Page, moves = GIVE_UP) {
-  const over = button(page, HAND_OVER);
+/** Taps the last of these controls, if any is still there: the hand may have moved on. */
+export const tapIfOffered = (controls: Locator) =>
+  controls.evaluateAll((found: HTMLElement[]) => found.at(-1)?.click());
+
+/** Gives up whenever there is a choice, until the hand is over. */
+export async function playHandOut(page: Page) {
+  const [over, moves] = [button(page, HAND_OVER), button(page, GIVE_UP)];
   for (;;) {
-    await over.or(button(page, moves)).first().waitFor();
+    await over.or(moves).first().waitFor();
     if (await over.isVisible()) return;
-    // The hand may move on before the tap lands.
-    await button(page, moves)
-      .last()
-      .click({ timeout: 1000 })
-      .catch(() => {});
+    await tapIfOffered(moves);
   }
 }
 
-export async function doubleTap(page: Page, name: string | RegExp) {
-  const box = (await button(page, name).boundingBox())!;
-  await page.mouse.dblclick(box.x + box.width / 2, box.y + box.height / 2, { delay: 40 });
+/** Leaves a hand that is over, and waits until its controls are gone. */
+export async function leaveHand(page: Page) {
+  const next = (await button(page, HAND_OVER).elementHandle())!;
+  await next.click();
+  await next.waitForElementState("hidden");
 }
+
+/** Timed inside the page, so that on any machine the second tap comes before the app's own longer timers. */
+export async function doubleTap(page: Page, name: string | RegExp) {
+  await button(page, name).evaluate(async (control: HTMLElement) => {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    const gap = new Promise((resolve) => setTimeout(resolve, 150));
+    control.click();
+    await gap;
+    document
+      .elementFromPoint(x + width / 2, y + height / 2)
+      ?.closest("button")
+      ?.click();
+  });
+}
+
+/** Takes the waiting out of the table's pauses and double-tap guards. Network timeouts are longer, and stay. */
+export const dropPauses = (page: Page) =>
+  page.evaluate(`{
+    const wait = setTimeout.bind(window);
+    window.setTimeout = (task, delay = 0) => wait(task, delay > 1500 ? delay : 0);
+  }`);
 
 const PATIENCE_MS = 30_000;
 
@@ -51,7 +74,9 @@ export async function eventually<Value>(read: () => Promise<Value>, isWanted: (v
   }
 }
 
-export async function recordsOf(user: User, kind: RecordKind, count = 1): Promise<Record<string, unknown>[]> {
+export async function recordsOf<Kind extends RecordKind>(user: User, kind: Kind, count = 1) {
   const pull = async () => (await user.pullAll()).edits.filter((edit) => edit.kind === kind);
-  return (await eventually(pull, (edits) => edits.length >= count)).map(({ record }) => record);
+  return (await eventually(pull, (edits) => edits.length >= count)).map(
+    ({ record }) => record as RecordOf<Kind>
+  );
 }
