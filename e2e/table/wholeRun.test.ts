@@ -2,11 +2,11 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import { createUser, openSignedIn } from "../support/accounts";
+import { writesEnded } from "../support/storage";
 import { startSuite } from "../support/suite";
 import {
   button,
   dropPauses,
-  eventually,
   heroSeat,
   leaveHand,
   playHandOut,
@@ -56,10 +56,7 @@ test(
       .click();
     const saved = page.getByRole("button", { name: /is saved$/, disabled: true }).first();
     await saved.waitFor();
-    await eventually(
-      () => storedSitting(page, user),
-      ({ savedHands }) => savedHands.length > 0
-    );
+    await writesEnded(page);
     await page.reload();
     await saved.waitFor();
     assert.equal((await recordsOf(user, "hand", 1)).length, 1);

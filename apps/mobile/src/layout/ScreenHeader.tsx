@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Column, IconButton, Row } from "@/components/kit";
@@ -12,7 +12,12 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  actions
+}: ScreenHeaderProps) {
   const { t } = useTranslation("common");
   return (
     <Row gap="none" style={[HEADER, { paddingLeft: onBack ? space.xs : space.lg }]}>
@@ -30,6 +35,6 @@ export function ScreenHeader({ title, subtitle, onBack, actions }: ScreenHeaderP
       {actions}
     </Row>
   );
-}
+});
 
 const HEADER = { minHeight: controlHeight.primary, paddingRight: space.xs, paddingVertical: space.xs };

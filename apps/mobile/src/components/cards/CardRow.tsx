@@ -1,4 +1,5 @@
 import type { CardText } from "@trainer/engine/cards";
+import { memo } from "react";
 import { View } from "react-native";
 
 import { PlayingCard } from "./PlayingCard";
@@ -12,7 +13,7 @@ interface CardRowProps {
   dimmed?: boolean;
 }
 
-export function CardRow({ cards, cardWidth = 28, cardHeight, dimmed }: CardRowProps) {
+export const CardRow = memo(function CardRow({ cards, cardWidth = 28, cardHeight, dimmed }: CardRowProps) {
   return (
     <View style={{ flexDirection: "row", gap: cardWidth * 0.08 }}>
       {cards.map((card, index) => (
@@ -20,4 +21,4 @@ export function CardRow({ cards, cardWidth = 28, cardHeight, dimmed }: CardRowPr
       ))}
     </View>
   );
-}
+});

@@ -74,8 +74,8 @@ function TableTop({
   const geometry = useMemo(() => tableGeometry(room, chairCount), [room, chairCount]);
   const { scale } = geometry;
   const chairOf = (seat: number) => chairs?.bySeat[seat] ?? seat;
-  // A new hand changes every seat, and the hero's cards do not wait for the other eight.
-  const isNewHand = frame.actionCount === 0;
+  // A new hand or street changes every seat, and its cards do not wait for them.
+  const isDeal = frame.actionCount === 0 || frame.event.kind === "deal";
 
   const stackOf = ({ chips, allIn }: SeatFrame) => {
     if (chips === null) return t("felt.unknownStack");
@@ -95,7 +95,7 @@ function TableTop({
         const inFront = won > 0 ? won : player.wager;
         return (
           <Fragment key={place}>
-            <AfterPaint unless={isHero || !isNewHand}>
+            <AfterPaint unless={isHero || !isDeal}>
               <Seat
                 seat={seat}
                 box={geometry.chairs[place].seat}

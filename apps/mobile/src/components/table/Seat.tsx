@@ -46,7 +46,8 @@ export const Seat = memo(function Seat({ seat, box, cards, deed, note, onPress, 
   const isCrowded = faces !== undefined && !isHero;
   const tagWord = note ?? (isCrowded ? undefined : deedWord);
   const tagTone = note === undefined && deed ? DEED_TONES[deed] : "text";
-  const name = tagWord === deedWord ? plate.name : (deedWord ?? plate.name);
+  // The stack of a seat that is all-in says so already.
+  const name = tagWord === deedWord || deed === "allIn" ? plate.name : (deedWord ?? plate.name);
   const tag = tagWord !== undefined && (
     <View
       style={[

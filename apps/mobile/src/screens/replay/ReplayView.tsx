@@ -10,7 +10,7 @@ import { MomentPanel } from "@/components/replay/MomentPanel";
 import { ReplayBar } from "@/components/replay/ReplayBar";
 import { ReplaySheets, type OpenSheet, type ReplayExits } from "@/components/replay/ReplaySheets";
 import { Transport } from "@/components/replay/Transport";
-import { PokerTable } from "@/components/table";
+import { AfterPaint, PokerTable } from "@/components/table";
 import { useReplay } from "@/hooks/replay/useReplay";
 import { useFormat } from "@/i18n";
 import { Screen, useIsWide } from "@/layout";
@@ -91,10 +91,12 @@ export function ReplayView({ hand, firstAction, ...exits }: ReplayViewProps) {
             </ScrollView>
           )}
           <MomentPanel replay={replay} onOpen={open} />
-          <Column gap="sm">
-            <ChapterTabs current={chapterAt(timeline, step)} {...{ hand, timeline, moveTo }} />
-            <Transport isAtStart={step === 0} {...{ timeline, isAtEnd, isPlaying, moveTo, togglePlay }} />
-          </Column>
+          <AfterPaint>
+            <Column gap="sm">
+              <ChapterTabs current={chapterAt(timeline, step)} {...{ hand, timeline, moveTo }} />
+              <Transport isAtStart={step === 0} {...{ timeline, isAtEnd, isPlaying, moveTo, togglePlay }} />
+            </Column>
+          </AfterPaint>
         </Column>
       </Layout>
       {sheet && <ReplaySheets sheet={sheet} replay={replay} onClose={() => setSheet(null)} {...exits} />}

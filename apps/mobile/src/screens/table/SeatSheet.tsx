@@ -5,8 +5,6 @@ import { useTranslation } from "react-i18next";
 import { AppText, Panel, Sheet, StatLine } from "@/components/kit";
 import { useFormat, usePokerWords } from "@/i18n";
 
-const RATES = ["vpip", "pfr", "aggression"] as const;
-
 interface SeatSheetProps {
   name: string;
   position: Position;
@@ -21,6 +19,13 @@ export function SeatSheet({ name, position, stats, onClose }: SeatSheetProps) {
   const { explain } = usePokerWords();
   const rates = ratesOf(stats);
   const place = explain(position);
+
+  function rateLine(kind: "vpip" | "pfr" | "aggression") {
+    const rate = rates[kind];
+    return (
+      <StatLine label={t(`seat.${kind}`)} value={rate === null ? t("seat.noRate") : format.percent(rate)} />
+    );
+  }
   return (
     <Sheet visible title={place.title} onClose={onClose}>
       <AppText>{place.meaning}</AppText>
@@ -30,20 +35,13 @@ export function SeatSheet({ name, position, stats, onClose }: SeatSheetProps) {
         </AppText>
         {stats.hands > 0 && (
           <>
-            {RATES.map((kind) => {
-              const rate = rates[kind];
-              return (
-                <StatLine
-                  key={kind}
-                  label={t(`seat.${kind}`)}
-                  value={rate === null ? t("seat.noRate") : format.percent(rate)}
-                />
-              );
-            })}
-            <StatLine label={t("seat.showdowns")} value={format.number(stats.showdowns)} />
+            {rateLine("vpip")}
             <AppText variant="small" tone="muted">
               {explain("vpip").meaning}
             </AppText>
+            {rateLine("pfr")}
+            {rateLine("aggression")}
+            <StatLine label={t("seat.showdowns")} value={format.number(stats.showdowns)} />
           </>
         )}
       </Panel>
