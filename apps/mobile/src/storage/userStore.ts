@@ -10,15 +10,9 @@ export interface UserStore extends KeyValueStore {
   wipe(): Promise<void>;
 }
 
-const USERS = "user/";
-
-export async function userIdsOn(device: KeyValueStore): Promise<string[]> {
-  return [...new Set((await device.keys(USERS)).map((key) => key.split("/")[1]))];
-}
-
 /** One user's part of the device's storage. */
 export function userStoreOf(device: KeyValueStore, userId: string): UserStore {
-  const userPrefix = `${USERS}${userId}/`;
+  const userPrefix = `user/${userId}/`;
   const prefix = `${userPrefix}v${STORE_FORMAT_VERSION}/`;
   let isOpen = true;
   const ifOpen = (change: () => Promise<void>): Promise<void> =>

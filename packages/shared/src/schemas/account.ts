@@ -50,10 +50,6 @@ export const accountDeletionSchema = z.object({
     .regex(/^DELETE$/, "type_delete")
 });
 
-export const formerAccountSchema = z.object({ userId: idSchema });
-/** Lost means neither kept nor deleted: the account was made after the backup that the server went back to. */
-export const formerAccountReplySchema = z.object({ isLost: z.boolean() });
-
 const accountSchema = z.object({
   id: idSchema,
   email: z.string(),

@@ -7,8 +7,6 @@ import {
   codeExchangeSchema,
   dealReplySchema,
   dealRequestSchema,
-  formerAccountReplySchema,
-  formerAccountSchema,
   grantSchema,
   offersSchema,
   purchaseSchema,
@@ -87,12 +85,6 @@ export const ENDPOINTS = {
     path: "/api/account/delete",
     body: accountDeletionSchema,
     reply: doneSchema
-  },
-  formerAccount: {
-    method: "POST",
-    path: "/api/account/former",
-    body: formerAccountSchema,
-    reply: formerAccountReplySchema
   },
   deal: { method: "POST", path: "/api/deals", body: dealRequestSchema, reply: dealReplySchema },
   offers: { method: "GET", path: "/api/billing/offers", reply: offersSchema },

@@ -18,16 +18,6 @@ export function accountsRoutes(api: FastifyInstance, { accounts }: ModuleContext
 
   serveEndpoint(
     api,
-    ENDPOINTS.formerAccount,
-    { summary: "Whether an account that the device once held was lost to a restore" },
-    async ({ userId, body }) => {
-      await accounts.require(userId);
-      return { isLost: await accounts.isLost(body.userId) };
-    }
-  );
-
-  serveEndpoint(
-    api,
     ENDPOINTS.deleteAccount,
     { summary: "Delete the account and all its data" },
     async ({ userId }) => {

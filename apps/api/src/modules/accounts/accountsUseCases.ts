@@ -13,8 +13,6 @@ export interface Accounts {
   of(user: StoredUser): Account;
   /** What to answer for a user who has no row. Only a real deletion may say so, since devices wipe on it. */
   missing(userId: string, otherwise?: ErrorCode): Promise<RequestFailure>;
-  /** Whether the database has no trace of the user, not even of a deletion. */
-  isLost(userId: string): Promise<boolean>;
   status(userId: string): Promise<AccountStatus>;
   change(userId: string, change: Parameters<AccountsRepository["change"]>[1]): Promise<AccountStatus>;
   remove(userId: string): Promise<void>;
@@ -34,7 +32,6 @@ export function accountsUseCases(
     of: (user) => accountAt(user, clock(), localBilling),
     missing: async (userId, otherwise = "unauthorized") =>
       new RequestFailure((await repository.wasDeleted(userId)) ? "account_deleted" : otherwise),
-    isLost: async (userId) => !(await repository.find(userId)) && !(await repository.wasDeleted(userId)),
     async status(userId) {
       const account = await accounts.require(userId);
       const now = clock();

@@ -9,7 +9,6 @@ import { userStoreOf } from "../../storage/userStore";
 import { type Signal, createSignal } from "../../utilities/signal";
 import { type Workspace, openWorkspace } from "../workspace";
 import { type KnownAccount, knownAccountIn, knownAccountOf } from "./accountState";
-import { inheritLostAccount } from "./lostAccounts";
 
 /** What the app takes from the phone, and a test replaces. */
 export interface Device {
@@ -41,12 +40,11 @@ export class SignInState {
   /** `chosenLocale` is a language picked on the way in, which then replaces the account's. */
   async accept(reply: SignedIn, chosenLocale: Locale | null): Promise<void> {
     const known = knownAccountOf(reply, this.device.now());
-    await inheritLostAccount(this.device.store, this.device.send, reply);
+    await this.device.vault.write(tokensOf(reply));
     const workspace = await this.open(reply.account.id, (stored) => ({
       ...known,
       unsentLocale: chosenLocale ?? stored?.unsentLocale ?? null
     }));
-    await this.device.vault.write(tokensOf(reply));
     if (workspace) this.status.set({ kind: "signedIn", workspace });
   }
 
