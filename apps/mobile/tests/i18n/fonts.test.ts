@@ -29,7 +29,9 @@ for (const [language, family] of Object.entries(FONT_FAMILIES)) {
   for (const weight of ["Regular", "Bold"]) {
     test(`${family}-${weight} draws all of ${language}, with figures of equal width`, () => {
       const font = openFont(`${family}-${weight}`);
-      const text = [...flatten(readCatalog(language)).values(), ...formattedSamples(LOCALES[language])].join("");
+      const text = [...flatten(readCatalog(language)).values(), ...formattedSamples(LOCALES[language])].join(
+        ""
+      );
       assert.equal(missingFrom(font, text), "", `Run "npm run fonts", or avoid: ${missingFrom(font, text)}`);
       const widths = font.layout("0123456789", ["tnum"]).positions.map(({ xAdvance }) => xAdvance);
       assert.equal(new Set(widths).size, 1);

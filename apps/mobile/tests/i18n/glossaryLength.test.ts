@@ -11,7 +11,8 @@ const SHEET_WIDTH = 360 - 2 * (space.lg + 1);
 const UNBREAKABLE = /(?:\p{Script=Han}|[^ \p{Script=Han}]+)[，。、：；）]* ?/gu;
 
 function lineCount(text, font) {
-  const widthOf = (line) => (font.layout(line.trimEnd()).advanceWidth / font.unitsPerEm) * TYPE_SCALE.body.size;
+  const widthOf = (line) =>
+    (font.layout(line.trimEnd()).advanceWidth / font.unitsPerEm) * TYPE_SCALE.body.size;
   const lines = [""];
   for (const piece of text.match(UNBREAKABLE)) {
     if (widthOf(lines.at(-1) + piece) > SHEET_WIDTH) lines.push("");
@@ -24,7 +25,10 @@ for (const [language, family] of Object.entries(FONT_FAMILIES)) {
   test(`every ${language} glossary meaning fits two lines on a small phone`, () => {
     const font = openFont(`${family}-Regular`);
     const meanings = Object.values(readCatalog(language).glossary.meaning);
-    assert.deepEqual(meanings.filter((meaning) => lineCount(meaning, font) > 2), []);
+    assert.deepEqual(
+      meanings.filter((meaning) => lineCount(meaning, font) > 2),
+      []
+    );
     assert.ok(lineCount(meanings[0].repeat(2), font) > 2);
   });
 }

@@ -66,7 +66,12 @@ export function MoveKeys({ betting, words, onAction }: MoveKeysProps) {
       )}
       <Row gap="xs" align="stretch" wrap>
         {canFold && (
-          <Button style={MOVE_KEY} kind="secondary" label={poker.actionLabel("fold")} onPress={() => play("fold")} />
+          <Button
+            style={MOVE_KEY}
+            kind="secondary"
+            label={poker.actionLabel("fold")}
+            onPress={() => play("fold")}
+          />
         )}
         <Button
           style={MOVE_KEY}
