@@ -4,7 +4,7 @@ export { prepareTables } from "./prepareTables";
 export { postBlinds, PUSH_FOLD_BB, type PushFoldSpot } from "./pushFold/spot";
 export { preparePushFold, type PushFoldStrategy } from "./pushFold/strategy";
 export { allInLuck, type AllInLuck } from "./verdicts/allInLuck";
-export { allInPrice, type AllInPrice } from "./verdicts/allInPrice";
+export { allInPrice, allInPriceInSlices, type AllInPrice } from "./verdicts/allInPrice";
 export { judgeAllIns, type AllInVerdict } from "./verdicts/judgeAllIns";
 export type { PolicyAt } from "./verdicts/policyMoves";
 export { liveSeats, showdownValues } from "./showdowns";

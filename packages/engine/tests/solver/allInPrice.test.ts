@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { prizeEquities } from "../../src/icm";
-import { allInPrice } from "../../src/solver";
+import { allInPrice, allInPriceInSlices } from "../../src/solver";
 import { heroAt, tournamentHand } from "./tournamentHand";
 
 const assertNear = (got: number | null | undefined, want: number) =>
@@ -46,4 +46,17 @@ test("there is no ICM price without a tournament, or when everyone left wins the
 test("there is no price unless the hero is to act against an all-in", () => {
   assert.equal(allInPrice(tournamentHand(BUBBLE), 2), null);
   assert.equal(allInPrice(tournamentHand({ ...BUBBLE, actions: "fold, raise 200, fold" }), 3), null);
+});
+
+test("the price in a large field is exact, and is worked out in slices", () => {
+  const payouts = Array.from({ length: 60 }, (_, place) => 1000 / (place + 1));
+  const otherStacks = Array(58).fill(1000);
+  const table = tournamentHand(BUBBLE, payouts);
+  const hand = { ...table, tournament: { ...table.tournament!, playersLeft: 62, otherStacks } };
+  const [ifFold, ifWin] = [
+    [1650, 850, 1000, 300],
+    [300, 850, 2350, 300]
+  ].map((stacks) => prizeEquities([...stacks, ...otherStacks], payouts)[2]);
+  assertNear(allInPrice(hand, 3)?.underIcm, ifFold / ifWin);
+  assert.ok([...allInPriceInSlices(hand, 3)].length > 3);
 });

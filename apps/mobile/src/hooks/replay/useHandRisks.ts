@@ -1,7 +1,7 @@
 import type { HandLog } from "@trainer/engine/betting";
 import { handMeters, type HandMeterReading } from "@trainer/engine/icm";
 import type { Sliced } from "@trainer/engine/slices";
-import { allInPrice, type AllInPrice } from "@trainer/engine/solver";
+import { allInPriceInSlices, type AllInPrice } from "@trainer/engine/solver";
 import { useEffect, useState } from "react";
 
 import { runInSlices } from "@/utilities/runInSlices";
@@ -15,7 +15,7 @@ export interface HandRisks {
 function* risksOf(log: HandLog): Sliced<HandRisks> {
   const prices: HandRisks["prices"] = [];
   for (const actionCount of log.actions.keys()) {
-    prices.push(allInPrice(log, actionCount));
+    prices.push(yield* allInPriceInSlices(log, actionCount));
     yield;
   }
   return { prices, meters: yield* handMeters(log) };
