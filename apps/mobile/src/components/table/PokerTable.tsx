@@ -1,5 +1,5 @@
 import type { SeatFrame, TableFrame } from "@trainer/engine/betting";
-import { Fragment, memo, useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -74,8 +74,9 @@ function TableTop({
   const geometry = useMemo(() => tableGeometry(room, chairCount), [room, chairCount]);
   const { scale } = geometry;
   const chairOf = (seat: number) => chairs?.bySeat[seat] ?? seat;
-  // A new hand or street changes every seat, and its cards do not wait for them.
+  // New cards, or the seat that has just moved, do not wait for the rest of the table.
   const isDeal = frame.actionCount === 0 || frame.event.kind === "deal";
+  const firstDrawn = !isDeal && "seat" in frame.event ? frame.event.seat : heroSeat;
 
   const stackOf = ({ chips, allIn }: SeatFrame) => {
     if (chips === null) return t("felt.unknownStack");
@@ -85,7 +86,9 @@ function TableTop({
   return (
     <>
       <Felt box={geometry.felt} scale={scale} />
-      <Pots box={geometry.pots} scale={scale} total={frame.pot} pots={frame.pots} amounts={amounts} />
+      <AfterPaint>
+        <Pots box={geometry.pots} scale={scale} total={frame.pot} pots={frame.pots} amounts={amounts} />
+      </AfterPaint>
       <Board box={geometry.board} cards={frame.board.join(" ")} />
       {frame.seats.map((player) => {
         const { seat, chips, lastAction, won, shown } = player;
@@ -94,30 +97,24 @@ function TableTop({
         const position = words.position(player.position);
         const inFront = won > 0 ? won : player.wager;
         return (
-          <Fragment key={place}>
-            <AfterPaint unless={isHero || !isDeal}>
-              <Seat
-                seat={seat}
-                box={geometry.chairs[place].seat}
-                scale={scale}
-                mood={moodOf(player, frame.toAct)}
-                isHero={isHero}
-                position={position}
-                name={isHero ? t("felt.you") : seatName?.(seat)}
-                stack={stackOf(player)}
-                depth={unit === "both" && chips ? format.bigBlinds(chips / frame.bigBlind) : undefined}
-                cards={((isHero || shown || revealAll) && player.cards?.join(" ")) || undefined}
-                deed={
-                  lastAction && !shown && won === 0
-                    ? lastAction.allIn
-                      ? "allIn"
-                      : lastAction.type
-                    : undefined
-                }
-                note={seatNote?.(seat)}
-                onPress={onSeatPress}
-              />
-            </AfterPaint>
+          <AfterPaint key={place} unless={seat === firstDrawn}>
+            <Seat
+              seat={seat}
+              box={geometry.chairs[place].seat}
+              scale={scale}
+              mood={moodOf(player, frame.toAct)}
+              isHero={isHero}
+              position={position}
+              name={isHero ? t("felt.you") : seatName?.(seat)}
+              stack={stackOf(player)}
+              depth={unit === "both" && chips ? format.bigBlinds(chips / frame.bigBlind) : undefined}
+              cards={((isHero || shown || revealAll) && player.cards?.join(" ")) || undefined}
+              deed={
+                lastAction && !shown && won === 0 ? (lastAction.allIn ? "allIn" : lastAction.type) : undefined
+              }
+              note={seatNote?.(seat)}
+              onPress={onSeatPress}
+            />
             <SeatFront
               chair={geometry.chairs[place]}
               scale={scale}
@@ -126,7 +123,7 @@ function TableTop({
               amount={inFront > 0 ? amounts.exact(inFront) : null}
               isWon={won > 0}
             />
-          </Fragment>
+          </AfterPaint>
         );
       })}
     </>

@@ -7,7 +7,7 @@ import {
   type HandReview,
   type Standing
 } from "@trainer/engine/tournament";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { z } from "zod";
 
 import { secureRandom } from "@/services/secureRandom";
@@ -71,7 +71,9 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
   const keeper = useHandKeeper(sitting);
   const ending = useRunEnding();
   // Counting one makes a new run, which would start the review above again.
-  useLateReviews(isBettingOver ? undefined : sitting.unreviewed[0]);
+  const owed = isBettingOver ? undefined : sitting.unreviewed[0];
+  // Deferred, so that the new hand is drawn in full before the work begins.
+  useLateReviews(useDeferredValue(owed));
 
   function saveHand() {
     const hand = handToReview(run);
