@@ -28,17 +28,22 @@ const countedCalls: Phrase = ([first, second, third], before) => {
   return isCount ? [{ kind: "action", type: action.type, count: first.value }, used] : null;
 };
 
+const isBigBlindUnit = (token: Token | undefined): boolean =>
+  isKind(token, "bigBlinds") || (isKind(token, "position") && token.position === "BB");
+
+/** "40 players left" is the field, not the table. */
+const isField = (count: number): boolean => count > 10;
+
 const tableSize: Phrase = ([first, second, third]) => {
   if (isKind(first, "tableOf") && isKind(second, "number")) {
     return [{ kind: "table", seats: second.value }, isKind(third, "seats", "players") ? 3 : 2];
   }
-  // "40 players left" is the field, not the table.
-  const isField = (count: number): boolean => count > 10;
   if (
     isKind(first, "left") &&
     isKind(second, "number") &&
     !isField(second.value) &&
-    !isKind(third, "unknown")
+    !isKind(third, "unknown") &&
+    !isBigBlindUnit(third)
   ) {
     return [{ kind: "table", seats: second.value }, isKind(third, "seats", "players") ? 3 : 2];
   }
@@ -53,10 +58,25 @@ const amount: Phrase = ([first, second, third], before) => {
   }
   if (!isKind(first, "number")) return null;
   if (isKind(second, "times")) return [{ kind: "amount", value: first.value, unit: "times" }, 2];
-  const isUnit = isKind(second, "bigBlinds") || (isKind(second, "position") && second.position === "BB");
-  if (!isUnit) return null;
+  if (!isBigBlindUnit(second)) return null;
   const half = isKind(third, "half");
   return [{ kind: "amount", value: first.value + (half ? 0.5 : 0), unit: "bigBlinds" }, half ? 3 : 2];
+};
+
+/** "8bb left" and "me quedan 8 ciegas" are a stack. */
+const stackLeft: Phrase = ([first, second]) => {
+  const stack = isKind(first, "left") ? second : isKind(second, "left") ? first : undefined;
+  return isKind(stack, "amount") && stack.unit === "bigBlinds" ? [stack, 2] : null;
+};
+
+/** In "a final table of six" the stage has taken the word "table". */
+const finalTableSize: Phrase = ([first, second, third], before) => {
+  const isFinalTable = isKind(before, "stage") && before.stage === "FinalTable";
+  const isCount =
+    isKind(second, "number") && !isField(second.value) && !isKind(third, "number", "rank", "suit");
+  return isFinalTable && isKind(first, "filler") && isCount
+    ? [{ kind: "table", seats: second.value }, 2]
+    : null;
 };
 
 function rankIn(token: Token | undefined): string | undefined {
@@ -155,7 +175,10 @@ function joinAll(tokens: Token[], phrase: Phrase): Token[] {
 /** Joins words into figures, table sizes, hands and actions, and drops the words that only fill a sentence. */
 export function joinPhrases(tokens: Token[]): Token[] {
   // These need their words side by side: "99 in the big blind" is no stack.
-  const figures = [compoundNumber, countedCalls, tableSize, amount].reduce(joinAll, tokens);
+  const figures = [compoundNumber, countedCalls, tableSize, amount, stackLeft, finalTableSize].reduce(
+    joinAll,
+    tokens
+  );
   const telling = figures.filter(({ kind }) => kind !== "filler");
   return [doubleVerb, denial, card, twoCards, seatAgainstSeat, pocketPair, twoRanks, suitedness].reduce(
     joinAll,

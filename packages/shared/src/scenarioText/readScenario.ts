@@ -15,7 +15,7 @@ import { joinPhrases } from "./phrases";
 import { handName, isOthersHand, lacksSuits } from "./heroHand";
 import { inOrderOfPlay, readLine } from "./readLine";
 import { clashingStages, impliedOpen, readStage, seatAt, seatDeeds } from "./readTable";
-import { findDeeds, findHero, heroOfBlindBattle } from "./roles";
+import { findDeeds, findHero, heroFirstToAct, heroOfBlindBattle } from "./roles";
 import { tidy, tokenize } from "./tokenize";
 import { isKind } from "./tokens";
 
@@ -36,7 +36,7 @@ export function readScenario(request: string, language: Locale): ScenarioReading
   const text = tidy(request);
   const tokens = withImpliedWords(joinPhrases(tokenize(text, language)), text);
   const strays = strayWords(tokens, text);
-  const hero = findHero(tokens) ?? heroOfBlindBattle(tokens);
+  const hero = findHero(tokens) ?? heroOfBlindBattle(tokens) ?? heroFirstToAct(tokens);
   if (!hero)
     return { scenario: null, assumed: [], unplaced: spell(strays, text), faults: [{ code: "noHero" }] };
 

@@ -76,6 +76,12 @@ export function heroOfBlindBattle(tokens: Token[]): PositionToken | undefined {
   return battle && { ...battle, kind: "position", position: hasAction ? "BB" : "SB", vague: true };
 }
 
+/** A hero who is "first to act", and names no seat, has the first one. */
+export function heroFirstToAct(tokens: Token[]): PositionToken | undefined {
+  const first = tokens.find((token) => isKind(token, "firstToAct"));
+  return first && { ...first, kind: "position", position: "UTG", vague: true };
+}
+
 /** "Should I shove?" and "call or fold?" ask about the hero's choice, and are no part of the line. */
 export function isOwnAction(tokens: Token[], action: Token, hero?: PositionToken): boolean {
   const before = neighbour(tokens, action, -1);

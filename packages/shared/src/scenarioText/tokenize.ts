@@ -52,6 +52,8 @@ const NOTATION: Rule[] = [
     sticky("\\d\\d+(\\.\\d+)?k(?![a-z])|[\\d.一二两三四五六七八九十]+[万千][\\d一二两三四五六七八九千百]*"),
     () => ({ kind: "unknown" })
   ],
+  [sticky("\\d{1,3}([.,]\\d{3})+(?!\\d| ?(b[bil]|ciega|个))"), () => ({ kind: "unknown" })],
+  [sticky("\\d{1,3}[.,]000(?!\\d)"), ([text]) => numberToken(parseInt(text) * 1000)],
   // A comma is a decimal mark only where it cannot be parting two items, as it does in "77,22bb".
   [
     sticky("[0-4],\\d\\d(?!\\d)|\\d+(\\.\\d+|,\\d(?!\\d| ?-?(max|handed|人)))?"),

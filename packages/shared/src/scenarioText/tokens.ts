@@ -26,6 +26,7 @@ export type Marker =
   | "fold"
   | "not"
   | "blindBattle"
+  | "firstToAct"
   | "filler"
   | "unknown";
 

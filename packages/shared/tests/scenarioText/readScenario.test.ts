@@ -40,7 +40,13 @@ const REQUESTS = {
     "CO doesn't open, I'm btn 20bb, AK not suited": "9 Middle BTN 20 AKo",
     "no one has opened, CO 12bb": "9 Middle CO 12 any",
     "hj calls a shove from utg, I'm in the bb with 15bb": "9 Middle BB 15 any, UTG shove, HJ call",
-    "BB vs BTN open 18bb": "9 Middle BB 18 any, BTN open"
+    "BB vs BTN open 18bb": "9 Middle BB 18 any, BTN open",
+    "I'm on the button at a 6-max table with 8 big blinds": "6 Middle BTN 8 any",
+    "a table with 7 players, CO, 9bb left, two off the money": "7 Bubble CO 9 any",
+    "on the button at a final table of six with 14bb": "6 FinalTable BTN 14 any",
+    "I'm first to act with 100bb, early in the tournament": "9 LateReg UTG 100 any",
+    "first to act in the cutoff, down to 6bb": "9 Middle CO 6 any",
+    "BTN,77,100bb": "9 Middle BTN 100 77"
   },
   "zh-Hans": {
     "单挑，小盲最小加注，我是大盲，十五个大盲": "2 HeadsUp BB 15 any, SB open 2",
@@ -52,7 +58,8 @@ const REQUESTS = {
     "枪口加2倍，我大盲30bb": "9 Middle BB 30 any, UTG open 2",
     大盲vs小盲推10bb: "9 Middle BB 10 any, SB shove 10",
     "泡沫期小盲对大盲，八个大盲": "9 Bubble SB 8 any",
-    "我在HJ拿黑桃Q梅花10，手里33个大盲": "9 Middle HJ 33 QsTc"
+    "我在HJ拿黑桃Q梅花10，手里33个大盲": "9 Middle HJ 33 QsTc",
+    "六人桌我第一个行动，剩余8bb，两张A": "6 Middle UTG 8 AA"
   },
   es: {
     "Abre UTG y paga el CO, soy el botón con treinta y cinco ciegas y pareja de reyes":
@@ -64,7 +71,9 @@ const REQUESTS = {
     "btn minraisea, yo en la grande con 19 y 10 10": "9 Middle BB 19 TT, BTN open 2",
     "el botón no va, la chica sube, yo grande 30bb": "9 Middle BB 30 any, SB open",
     "fase media, el CO hace un open a 2,25x, yo en SB con QQ": "9 Middle SB 25 QQ, CO open 2.25",
-    "Estoy en el hijack con as-rey de distinto palo y 40 ciegas, nadie ha abierto": "9 Middle HJ 40 AKo"
+    "Estoy en el hijack con as-rey de distinto palo y 40 ciegas, nadie ha abierto": "9 Middle HJ 40 AKo",
+    "Me quedan 8 ciegas en el botón, mesa final de 5": "5 FinalTable BTN 8 any",
+    "Hablo primero en una mesa con 9 ciegas, a dos puestos del dinero": "9 Bubble UTG 9 any"
   }
 };
 
@@ -85,6 +94,9 @@ for (const [language, request, expected, words] of [
   ["es", "el CO va all in con 99, yo BB 10bb", "9 Middle BB 10 any, CO shove", "99"],
   ["es", "botón 20bb, quedan 2 por hablar", "9 Middle BTN 20 any", "quedan 2 por hablar"],
   ["zh-Hans", "按钮1万5筹码", "9 Middle BTN 25 any", "1万5"],
+  ["en", "I'm on the button with 20,000 chips", "9 Middle BTN 25 any", "20,000 chips"],
+  ["es", "botón con 12.500 fichas", "9 Middle BTN 25 any", "12.500"],
+  ["en", "I have big slick on the button, 30bb", "9 Middle BTN 30 any", "big slick"],
   ["en", "big stack shoves from the CO, I'm BB 12bb", "9 Middle BB 12 any, CO shove", "big"],
   ["en", "should i call a co jam with A9o in the bb? 13bb eff", "9 Middle BB 13 A9o, CO shove", "call"],
   ["en", "btn 3bet vs hj open 50bb", "9 Middle BTN 50 any, HJ open", "3bet"],
@@ -125,6 +137,7 @@ test("the hero's own choice is no part of the line", () => {
 
 for (const [request, code] of [
   ["button against a cutoff open, 450bb", "stackOutOfRange"],
+  ["button with 1,000bb", "stackOutOfRange"],
   ["UTG opens, 25bb", "noHero"],
   ["I'm UTG+1 at 6-max", "noSuchPosition"],
   ["I'm in the HJ and the button opens", "afterHero"],

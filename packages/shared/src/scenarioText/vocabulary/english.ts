@@ -2,6 +2,8 @@ import { counting, type Lexicon } from "./lexicon";
 
 /** "UTG 2" is a seat, and "UTG 2x" a raise. */
 const NO_SIZE = "(?!\\d|([.,]\\d)? (bb|x))";
+/** "The big" is a seat, and "a big stack" is not. */
+const NO_NOUN = "(?! (stack|raise|open|pair|pocket|ace|slick|hand|pot|bet|field|siz|suited|card|3 bet))";
 const MONEY = "(the )?(money|cash|itm)";
 /** In "a squeeze spot" the action is the hero's own to choose. */
 export const SPOT_NAME = "squeeze|re (shove|jam|steal)|3 bet|steal|shove|jam|push|open|rfi";
@@ -16,8 +18,8 @@ export const ENGLISH: Lexicon = {
     HJ: "hj|hi(gh)? jack",
     CO: "co|cut off",
     BTN: "btn|bu|bt|otb|button|dealer( button)?",
-    SB: "sb|small blind|small(?! (stack|raise|open|pair|pocket|ace))",
-    BB: "bb|big blind|big(?! (stack|raise|open|pair|pocket|ace))"
+    SB: `sb|small blind|small${NO_NOUN}`,
+    BB: `bb|big blind|big${NO_NOUN}`
   },
   vaguePositions: { UTG: "ep|early position", HJ: "mp|mid(dle)? position", CO: "lp|late position" },
   actions: {
@@ -30,9 +32,11 @@ export const ENGLISH: Lexicon = {
   },
   minimumRaise: "min(i|imum)? (rais(es?|ed|ing)|open(s|ed)?|clicks?)|mins|minr(s|aises?)?",
   stages: {
-    LateReg: "late reg(istration)?|early (stages?|levels?|game|on)|first levels?",
+    LateReg:
+      "late reg(istration)?|early (stages?|levels?|game|on|in (the|an?) (tournament|mtt|event))|first levels?",
     Middle: "mid(dle)? (stages?|game|levels?|(of the )?tournament)",
-    Bubble: `(stone |money |soft |hard )?bubble|(near|close to|approaching|short of|not yet in) ${MONEY}`,
+    Bubble: `(stone |money |soft |hard )?bubble|(near|close to|approaching|short of|not yet in) ${MONEY}|
+      (\\d|one|two|three|few) (spots? |places? |players? )?(away )?(off|from) ${MONEY}`,
     HandForHand: "hand (for|4|by) hand|h4h|hfh",
     ITM: `itm|in ${MONEY}|(final table|ft) bubble|bubble of (the )?(final table|ft)|after the bubble|post bubble|bubble (has |just )?burst|cashed`,
     FinalTable: "final table|ft",
@@ -60,18 +64,18 @@ export const ENGLISH: Lexicon = {
       "(villains?|opponents?)('s)?|he|she|they|some(one|body)|every(one|body)( else)?|others|the rest|average|avg",
     versus: "vs\\.?|v|versus|against|fac(ing|es?)|after|behind|over",
     defend: "defen(d|ds|ding|se|ce)",
-    with: "with|w/?|has|have|having|got|hold(s|ing)?|dealt",
-    stack: "stacks?|deep",
+    with: "with|w/?|has|have|having|got|hold(s|ing)?|dealt|down to",
+    stack: "stack(s|ed)?|deep",
     effective: "effective|eff|each",
     to: "to|for",
-    and: "and|&|then|but|while|when|so",
+    and: "and|&|\\+|then|but|while|when|where|so",
     stop: "[,;:.!?¿¡\\n]",
     bigBlinds: "bbs|bigs|big blinds|blinds",
     times: "x|×|times",
     half: "and a half",
     seats: "max|handed|seats?|seater|man",
     players: "players?|people|guys?",
-    tableOf: "table (of|for|with)",
+    tableOf: "table (of|for)",
     left: "left|remain(ing)?",
     pair: "pockets?( pair)?|pair",
     suited: "suited",
@@ -79,10 +83,11 @@ export const ENGLISH: Lexicon = {
     fold: "fold(s|ed|ing)?",
     not: "not?|no one|nobody|never|without|(do|does|did|is|are|has)n'?t",
     blindBattle: "bvb|blind (vs?\\.?|versus|on) blind|blind battle|battle of the blinds",
+    firstToAct: "first to (act|speak)",
     // These would otherwise be misread as a table size or a stage.
     unknown:
       "(players? |people )?((left |yet |still )?to act|left behind)|(players?|people) (behind|in the pot)|(before (the )?|pre )bubble",
-    filler: `[()[\\]]|who|gets|(${SPOT_NAME}) (spots?|drills?|scenarios?|ranges?|practice)|(push|shove|jam)(/| or | )fold|first to act|a|an|the|in|on|at|of|from|into|is|am|are|was|be|it|it's|'s|as|also|too|only|just|now|already|there|
+    filler: `[()[\\]]|who|gets|(${SPOT_NAME}) (spots?|drills?|scenarios?|ranges?|practice)|(push|shove|jam)(/| or | )fold|a|an|the|in|on|at|of|from|into|is|am|are|was|be|it|it's|'s|as|also|too|only|just|now|already|there|
       this|that|what|how|should|do|does|can|would|like|want|please|let's|give|make|create|generate|set up|
       drill|practi[cs]e|train(ing)?|study|play(ing)?|spots?|scenario|situation|hands?|cards|table|tournament|mtt|
       stage|position|seat(ed)?|sit(s|ting)?|pre( flop)?|action|title|win|turbo|about|around|during|goes|went|

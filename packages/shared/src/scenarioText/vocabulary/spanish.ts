@@ -34,7 +34,8 @@ export const SPANISH: Lexicon = {
     LateReg:
       "(registro|inscripcion) tardi[oa]|primeros niveles|fase (inicial|temprana)|(inicio|principio) del torneo",
     Middle: "(fase|etapa) (media|intermedia)|mitad del? torneo",
-    Bubble: `burbuja( de ${MONEY}| pura)?|(cerca|a las puertas) del? ${MONEY}`,
+    Bubble: `burbuja( de ${MONEY}| pura)?|(cerca|a las puertas) del? ${MONEY}|
+      a (\\d|uno?|dos|tres|pocos) (puestos? |jugador(es)? )?del? ${MONEY}`,
     HandForHand: "mano por mano",
     manoAMano: "mano a mano",
     ITM: `(en|dentro de) ${MONEY}|burbuja de (la )?mesa final|(tras|despues de|pasada|rota) la burbuja`,
@@ -75,7 +76,7 @@ export const SPANISH: Lexicon = {
     half: "y medi[oa]",
     seats: "asientos",
     players: "jugadores|personas",
-    tableOf: "mesa (de|para|con)",
+    tableOf: "mesa (de|para)",
     left: "queda(n|mos)|restantes",
     pair: "par(eja)?( de (mano|bolsillo))?",
     suited: "(del )?mismo palo|suitead[oa]s?|de color",
@@ -83,6 +84,7 @@ export const SPANISH: Lexicon = {
     fold: FOLDS,
     not: "nadie|sin|fuera de|lejos de",
     blindBattle: "(guerra|batalla|duelo) de ciegas|ciega (contra|vs) ciega",
+    firstToAct: "hablo (el )?primero|primero en (hablar|actuar)",
     unknown: "(jugadores )?(por (hablar|actuar)|(por )?detras)|antes de la burbuja",
     filler: `(spots?|situacion|ejercicio|escenario) de (${SPOT_NAME}|robo|resubida)|el|la|los|las|un|una|de|del|al|en|desde|sobre|que|se|le|lo|su|es|esta|estamos|somos|hay|ya|solo|
       tambien|si|o|como|hace|hacen|hacer|ha|va|quiero|quisiera|dame|crea|genera|por favor|
