@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
-import { IconButton, Row } from "@/components/kit";
+import { AppText, IconButton, Row } from "@/components/kit";
 import { useFormat } from "@/i18n";
 import { controlHeight, corner, themedStyles } from "@/theme";
 import { shareOfWager, stepWager, wagerAt, type WagerBounds } from "@/utilities/table/wagerScale";
@@ -60,6 +60,9 @@ export function WagerSlider({ wager, bounds, onChange }: WagerSliderProps) {
           </View>
         </View>
       </GestureDetector>
+      <AppText variant="small" bold centered tabular style={styles.depth}>
+        {format.bigBlinds(wager / bounds.bigBlind)}
+      </AppText>
       <IconButton bordered icon="plus" label={t("act.more")} onPress={() => step("increment")} />
     </Row>
   );
@@ -67,6 +70,7 @@ export function WagerSlider({ wager, bounds, onChange }: WagerSliderProps) {
 
 const useStyles = themedStyles((palette) => ({
   slider: { flex: 1, height: controlHeight.least, justifyContent: "center", paddingHorizontal: THUMB / 2 },
+  depth: { minWidth: 62, flexShrink: 0 },
   track: { height: 6, justifyContent: "center", borderRadius: corner.round, backgroundColor: palette.border },
   filled: { height: 6, borderRadius: corner.round, backgroundColor: palette.accentText },
   thumb: {

@@ -46,6 +46,11 @@ test("a showdown has the board, the hands, each pot and its winner", async () =>
   expect(screen.getByLabelText("BTN has won 1,200")).toBeTruthy();
 });
 
+test("the slider gives its wager in big blinds", async () => {
+  await renderInApp(<WagerSlider wager={500} bounds={{ minTo: 400, maxTo: 5000, bigBlind: 200 }} />);
+  expect(screen.getByText("2.5 BB")).toBeTruthy();
+});
+
 test("a screen reader moves the slider by a big blind, within the rules", async () => {
   const onChange = jest.fn();
   await renderInApp(
