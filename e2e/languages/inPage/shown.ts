@@ -32,6 +32,7 @@ export function shownTexts(): string[] {
 }
 
 const LEAST_ROUNDS = 4;
+const LONGEST_RENDER_MS = 5000;
 
 /** Resolves once the page has stopped changing, or soon in any case, since a table in play never stops. */
 export async function settled(): Promise<void> {
@@ -44,6 +45,8 @@ export async function settled(): Promise<void> {
   for (let round = 0; changed && (round < LEAST_ROUNDS || performance.now() < giveUpAt); round++) {
     changed = false;
     for (let frame = 0; frame < 5; frame++) await new Promise(requestAnimationFrame);
+    // A deferred render changes nothing for as many frames as it takes, but the page is not idle meanwhile.
+    await new Promise((resolve) => requestIdleCallback(resolve, { timeout: LONGEST_RENDER_MS }));
   }
   observer.disconnect();
 }
