@@ -37,7 +37,7 @@ export async function readEntries<Value>(
   store: KeyValueStore,
   prefix: string,
   schema: z.ZodType<Value>,
-  onFirst?: (values: Value[]) => void
+  onFirst?: (values: Value[], lowestKey: string) => void
 ): Promise<{ values: Value[]; damaged: number }> {
   const keys = (await store.keys(prefix)).sort().reverse();
   const values: Value[] = [];
@@ -52,7 +52,7 @@ export async function readEntries<Value>(
       if (value !== null) values.push(value);
       else if (text !== null) damaged += 1;
     }
-    if (start === ENTRIES_PER_READ && start < keys.length) onFirst?.(values);
+    if (start === ENTRIES_PER_READ && start < keys.length) onFirst?.(values, keys[start - 1]);
     texts = await next;
   }
   return { values, damaged };

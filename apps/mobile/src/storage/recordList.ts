@@ -7,8 +7,14 @@ export interface ListState<Kind extends RecordKind> {
   records: readonly RecordOf<Kind>[];
   byId: ReadonlyMap<string, RecordOf<Kind>>;
   status: "loading" | "ready" | "failed";
-  /** While a long list is loading, its latest records. */
-  preview: readonly RecordOf<Kind>[];
+  /** All the records or, while a long list is loading, the latest of them. */
+  latest: readonly RecordOf<Kind>[];
+}
+
+/** The start of a long list's reading. Ids rise with time, and it lacks no record from `lowestId` up. */
+export interface FirstRead {
+  edits: RecordEdit[];
+  lowestId: string;
 }
 
 const latestFirst = (a: RecordStamp, b: RecordStamp): number =>
@@ -20,22 +26,27 @@ export class RecordList<Kind extends RecordKind> {
     records: [],
     byId: new Map(),
     status: "loading",
-    preview: []
+    latest: []
   });
   private loading: Promise<void> | null = null;
+  private firstRead: FirstRead | null = null;
   /** What changed while the device was being read, which is newer than what the reading finds. */
   private changedMeanwhile: RecordEdit[] = [];
 
   /** Of two edits that `readAll` gives for one record, the second counts. */
-  constructor(private readonly readAll: (onLatest: (edits: RecordEdit[]) => void) => Promise<RecordEdit[]>) {}
+  constructor(private readonly readAll: (onFirst: (first: FirstRead) => void) => Promise<RecordEdit[]>) {}
 
   load(): Promise<void> {
-    this.loading ??= this.readAll((edits) => this.showPreview(edits)).then(
+    this.loading ??= this.readAll((first) => {
+      this.firstRead = first;
+      this.showLatest();
+    }).then(
       (edits) => this.publish([...edits, ...this.changedMeanwhile.splice(0)]),
       (error) => {
         this.loading = null;
+        this.firstRead = null;
         this.changedMeanwhile = [];
-        this.state.set({ ...this.state.get(), status: "failed", preview: [] });
+        this.state.set({ ...this.state.get(), status: "failed", latest: [] });
         throw error;
       }
     );
@@ -46,7 +57,10 @@ export class RecordList<Kind extends RecordKind> {
     if (this.state.get().status === "ready") {
       const news = edits.filter((edit) => !this.shows(edit));
       if (news.length > 0) this.publish(news);
-    } else if (this.loading) this.changedMeanwhile.push(...edits);
+    } else if (this.loading && edits.length > 0) {
+      this.changedMeanwhile.push(...edits);
+      this.showLatest();
+    }
   }
 
   private shows({ record }: RecordEdit): boolean {
@@ -54,13 +68,20 @@ export class RecordList<Kind extends RecordKind> {
     return record.deleted ? !shown : shown?.editId === record.editId && shown.updatedAt === record.updatedAt;
   }
 
-  private showPreview(edits: RecordEdit[]): void {
-    const { records } = edited(this.state.get(), [...edits, ...this.changedMeanwhile]);
-    this.state.set({ ...this.state.get(), status: "loading", preview: records });
+  private showLatest(): void {
+    if (!this.firstRead) return;
+    const { edits, lowestId } = this.firstRead;
+    const recent = [...edits, ...this.changedMeanwhile].filter(({ record }) => record.id >= lowestId);
+    this.state.set({
+      ...this.state.get(),
+      status: "loading",
+      latest: edited(this.state.get(), recent).records
+    });
   }
 
   private publish(edits: RecordEdit[]): void {
-    this.state.set({ ...edited(this.state.get(), edits), status: "ready", preview: [] });
+    const { records, byId } = edited(this.state.get(), edits);
+    this.state.set({ records, byId, status: "ready", latest: records });
   }
 }
 

@@ -13,7 +13,7 @@ import { editOutlineOf } from "./editOutline";
 import { EditQueue } from "./editQueue";
 import { type KeyValueStore, parseStored } from "./keyValueStore";
 import { type QueuedEdit, SYNCED, pathOf, pathOfEdit, readEntries } from "./recordEntries";
-import { RecordList } from "./recordList";
+import { type FirstRead, RecordList } from "./recordList";
 
 /** One user's records: the server's copy of each, overlaid by the edits that wait to be pushed. */
 export class RecordStore {
@@ -29,8 +29,7 @@ export class RecordStore {
   }
 
   list<Kind extends RecordKind>(kind: Kind): RecordList<Kind> {
-    if (!this.lists.has(kind))
-      this.lists.set(kind, new RecordList((onLatest) => this.readAll(kind, onLatest)));
+    if (!this.lists.has(kind)) this.lists.set(kind, new RecordList((onFirst) => this.readAll(kind, onFirst)));
     return this.lists.get(kind) as RecordList<Kind>;
   }
 
@@ -109,13 +108,16 @@ export class RecordStore {
     this.lists.forEach((list, kind) => list.apply(latest.filter((edit) => edit.kind === kind)));
   }
 
-  private async readAll(kind: RecordKind, onLatest: (edits: RecordEdit[]) => void): Promise<RecordEdit[]> {
+  private async readAll(kind: RecordKind, onFirst: (first: FirstRead) => void): Promise<RecordEdit[]> {
     await this.queue.load();
     const overlaid = (copies: RecordEdit[]): RecordEdit[] =>
       copies.concat(this.queue.all().flatMap(({ edit }) => (edit.kind === kind ? [edit] : [])));
     const prefix = SYNCED + pathOf(kind, "");
-    const { values, damaged } = await readEntries(this.store, prefix, editOutlineOf(kind), (first) =>
-      onLatest(overlaid(first))
+    const { values, damaged } = await readEntries(
+      this.store,
+      prefix,
+      editOutlineOf(kind),
+      (first, lowestKey) => onFirst({ edits: overlaid(first), lowestId: lowestKey.slice(prefix.length) })
     );
     if (damaged > 0) this.onDamagedCopy();
     return overlaid(values);

@@ -35,11 +35,26 @@ test("a long list previews its latest records, queued edits included, and counts
   const [early, whole] = await statesWhileLoading(records.list("session"));
   assert.deepEqual([early.status, early.records, early.byId.size], ["loading", [], 0]);
   assert.deepEqual(
-    early.preview.slice(0, 3).map(({ name }) => name),
+    early.latest.slice(0, 3).map(({ name }) => name),
     ["0", "2", "3"]
   );
-  assert.deepEqual(early.preview, whole.records.slice(0, 199));
-  assert.deepEqual([whole.status, whole.records.length, whole.preview], ["ready", 449, []]);
+  assert.deepEqual(early.latest, whole.records.slice(0, 199));
+  assert.deepEqual([whole.status, whole.records.length, whole.latest], ["ready", 449, whole.records]);
+});
+
+test("the latest records follow edits made while the rest are read, and leave no gap", async () => {
+  const { records, edits } = await storeWith(450);
+  const renamed = (age, name) => ({ kind: "session", record: { ...edits[age].record, name } });
+  await records.edit("session", edits[300].record.id, () => renamed(300, "old"));
+  const list = records.list("session");
+  const stop = list.state.subscribe(() => {
+    stop();
+    list.apply([renamed(0, "new"), deletionOf(edits[1]), renamed(400, "older")]);
+  });
+
+  const [early, whole] = (await statesWhileLoading(list)).slice(-2);
+  assert.deepEqual([early.status, early.latest[0].name, early.latest[1].name], ["loading", "new", "2"]);
+  assert.deepEqual(early.latest, whole.records.slice(0, 199));
 });
 
 test("a short list arrives whole", async () => {

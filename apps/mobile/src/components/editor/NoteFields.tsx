@@ -36,7 +36,7 @@ export function NotesField({ control, savedNotes }: { control: FieldsControl; sa
 export function TagsField({ control }: { control: FieldsControl }) {
   const { t } = useTranslation("editor");
   const faultText = useFieldFaultText();
-  const suggestions = recentTags(useRecords("hand").records);
+  const suggestions = recentTags(useRecords("hand").latest);
   const { field, fieldState } = useController({ control, name: "tags" });
   const { onChange, ...input } = field;
   const tags = readTags(field.value);

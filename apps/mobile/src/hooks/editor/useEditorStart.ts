@@ -40,7 +40,9 @@ export function useEditorStart(id: string | undefined, sessionId: string | undef
     () => keptDraft.state.get().isLoading
   );
 
-  if (hands.status !== "ready") return { status: hands.status, retry: hands.retry };
+  const lastHand = lastRecordedHand(hands.latest);
+  const startingHand = id ? stored : lastHand;
+  if (!startingHand && hands.status !== "ready") return { status: hands.status, retry: hands.retry };
   if (isDraftLoading || usualUnit.isLoading || sessionStatus === "loading")
     return { status: "loading", retry: hands.retry };
   if (id && !stored) return { status: "gone" };
@@ -48,7 +50,7 @@ export function useEditorStart(id: string | undefined, sessionId: string | undef
 
   function openFresh(): EditorDraft {
     if (stored) return draftOfHand(stored, currency);
-    const draft = newDraft({ lastHand: lastRecordedHand(hands.records), session, now: new Date(), currency });
+    const draft = newDraft({ lastHand, session, now: new Date(), currency });
     return { ...draft, fields: { ...draft.fields, stackUnit: usualUnit.value ?? "chips" } };
   }
   return { status: "ready", stored, sessionId: session?.id ?? null, keptDraft, openFresh };

@@ -30,8 +30,7 @@ export interface HandList extends Pick<ListState<"hand">, "status"> {
 }
 
 export function useHandList(): HandList {
-  const { records: all, preview, status, retry } = useRecords("hand");
-  const records = status === "ready" ? all : preview;
+  const { latest: records, status, retry } = useRecords("hand");
   const hasAllFilters = useAccount().allows("allFilters");
   const [query, onQuery] = useState("");
   const [chosen, onFilters] = useState(NO_FILTERS);

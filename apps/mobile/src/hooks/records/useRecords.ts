@@ -1,4 +1,4 @@
-import { readOnlyIds } from "@trainer/shared/rules";
+import { keptLimit, readOnlyIds } from "@trainer/shared/rules";
 import type { RecordKind, RecordOf } from "@trainer/shared/schemas";
 import { useCallback, useEffect, useMemo } from "react";
 
@@ -37,8 +37,12 @@ export function useRecord<Kind extends RecordKind>(
   kind: Kind,
   id: string | null | undefined
 ): OneRecord<Kind> {
-  const { byId, status, retry } = useRecords(kind);
+  const { byId, latest, status, retry } = useRecords(kind);
   const readOnly = useReadOnlyIds(kind);
+  // Under a limit, only the whole list tells which records are read-only.
+  const isUnlimited = keptLimit(useAccount().plan, kind) === null;
+  const early = status === "loading" && isUnlimited && latest.find((record) => record.id === id);
+  if (early) return { record: early, status: "ready", retry, isReadOnly: false };
   const record = (id && byId.get(id)) || null;
   return { record, status, retry, isReadOnly: record !== null && readOnly.has(record.id) };
 }

@@ -23,7 +23,7 @@ export function StacksStep(props: StepProps) {
   const { fields } = draft;
   const { unit } = useHandAmounts(fields);
   const usualUnit = useUsualStackUnit();
-  const hands = useRecords("hand").records;
+  const hands = useRecords("hand").latest;
   const withLastStacks = stored ? null : withStacksLeftBy(fields, lastRecordedHand(hands));
   const setFields = (edited: HandFields) => rewrite({ ...draft, fields: edited });
   const positions = positionsFor(fields.seatCount);
