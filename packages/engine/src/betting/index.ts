@@ -14,7 +14,7 @@ export { actionFault, bettingAfter, setupOf, toHandAction, toMove, tryAction } f
 export { applyMove, startBetting } from "./play";
 export { potOdds, type PotOdds } from "./potOdds";
 export { isSameGroup, type PotResult } from "./potResults";
-export { potsOf, settle, type Award } from "./pots";
+export { potsOf, potsOnCalling, settle, type Award } from "./pots";
 export { refitHand } from "./refitHand";
 export { replayHand, type HandReplay } from "./replayHand";
 export type { HandNeed } from "./replaySteps";

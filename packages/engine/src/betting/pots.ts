@@ -33,6 +33,15 @@ export function potsOf(state: BettingState): Pot[] {
   return layerPots(state, state.contributions);
 }
 
+/** The pots that a seat could win once it has matched the bet, or called for all that it has. */
+export function potsOnCalling(state: BettingState, seat: number): Pot[] {
+  const [paid, stacks] = [state.contributions.slice(), state.stacks.slice()];
+  const call = Math.min(stacks[seat], state.currentBet - state.wagers[seat]);
+  paid[seat] += call;
+  stacks[seat] -= call;
+  return layerPots({ ...state, stacks }, paid).filter(({ seats }) => seats.includes(seat));
+}
+
 /** The pots without the wagers that are still in front of the seats. */
 export function gatheredPots(state: BettingState): Pot[] {
   return layerPots(

@@ -2,7 +2,7 @@ import { BOARD_SIZES, type HandLog, type PotOdds, type Street } from "../betting
 import { parseCard, seededRandom, type CardText } from "../cards";
 import { equityAgainstRanges } from "../equity";
 import { handMeter, type RiskReading } from "../icm";
-import { readHand } from "../opponents";
+import { readHand, shareOfPots } from "../opponents";
 import { referenceFor, type Reference } from "../scenarios";
 import type { Sliced } from "../slices";
 import { allInPrice, type AllInVerdict } from "../solver";
@@ -28,7 +28,7 @@ export interface DecisionReview extends PotOdds {
   reason: CoachReason;
   betterLine: Play | null;
   leak: FoundLeak | null;
-  /** Against all of `ranges` at once; null while nobody has entered the pot. */
+  /** Against `ranges`, pot by pot; null while nobody has entered the pot. */
   equity: number | null;
   ranges: AllInVerdict["ranges"];
   neededUnderIcm: number | null;
@@ -46,7 +46,7 @@ type RangedWorth = HandWorth & Pick<DecisionReview, "ranges">;
 
 /** Where there is a verdict, its ranges are used, so that the figures agree with it. */
 function* worthAt(
-  { log, actionIndex }: DecisionSpot,
+  { log, actionIndex, state }: DecisionSpot,
   verdict: AllInVerdict | null
 ): Sliced<RangedWorth | null> {
   if (verdict?.kind === "shove") return null;
@@ -54,8 +54,11 @@ function* worthAt(
   const random = seededRandom(SEED);
   if (verdict) {
     const { ranges } = verdict;
-    const shares = ranges.map(({ weights }) => weights.map((percent) => percent / 100));
-    const equity = yield* equityAgainstRanges(log.holeCards.map(parseCard), shares, [], random, SAMPLES);
+    const equity = yield* shareOfPots(state, log.heroSeat, (seats) => {
+      const contesting = ranges.filter(({ seat }) => seats.includes(seat));
+      const shares = contesting.map(({ weights }) => weights.map((percent) => percent / 100));
+      return equityAgainstRanges(log.holeCards.map(parseCard), shares, [], random, SAMPLES);
+    });
     return { equity, outs: 0, neededUnderIcm, ranges };
   }
   const { equity, outs, ranges: read } = yield* readHand(log, actionIndex, random, SAMPLES);

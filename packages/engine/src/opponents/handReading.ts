@@ -12,16 +12,17 @@ import {
   type CardText,
   type RandomSource
 } from "../cards";
-import { equityAgainstCombos } from "../equity";
+import { equityAgainstCombos, type ComboRange } from "../equity";
 import type { Sliced } from "../slices";
 import { followLine } from "./line";
 import { boardOn, rangeOfSeat } from "./plausibleRange";
 import { NO_HANDS } from "./ranges";
+import { shareOfPots } from "./shareOfPots";
 import { readTable } from "./tableRead";
 
 /** The hero's position at one point of a recorded hand, read as an opponent would read its own. */
 export interface HandReading {
-  /** The hero's share of the pot against all of `ranges` at once. */
+  /** The hero's share of the pots, each against those of `ranges` that contest it. */
   equity: number;
   /** How much of each of the 169 classes a rival's actions leave plausible. Those yet to enter the pot have none. */
   ranges: { seat: number; weights: number[] }[];
@@ -59,12 +60,15 @@ export function* readHand(
   const isInPot = (rival: number): boolean =>
     street !== "preflop" || line.state.stacks[rival] === 0 || line.steps.some(({ seat }) => seat === rival);
   const rivals = rivalsOf(line.state, log.heroSeat).filter(isInPot);
-  const comboRanges = [];
+  const comboRanges: ComboRange[] = [];
   for (const rival of rivals) {
     comboRanges.push(rangeOfSeat(line, rival, board, [first, second]));
     yield;
   }
-  const equity = yield* equityAgainstCombos([first, second], comboRanges, board, random, samples);
+  const equity = yield* shareOfPots(line.state, log.heroSeat, (seats) => {
+    const contesting = comboRanges.filter((_, index) => seats.includes(rivals[index]));
+    return equityAgainstCombos([first, second], contesting, board, random, samples);
+  });
   const ranges = comboRanges.map(({ combos, weights }, rival) => {
     const byClass = Array.from(NO_HANDS);
     combos.forEach((combo, index) => {

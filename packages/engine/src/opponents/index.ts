@@ -11,5 +11,6 @@ export {
   type SeatRates,
   type SeatStats
 } from "./seatStats";
+export { shareOfPots } from "./shareOfPots";
 export { PLAY_STYLES, type PlayStyle } from "./styles";
 export { readTable, type TableRead } from "./tableRead";

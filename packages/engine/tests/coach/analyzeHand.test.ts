@@ -4,7 +4,9 @@ import { describe, test } from "node:test";
 import fc from "fast-check";
 
 import { actionFault, bettingAfter, heroDecisions } from "../../src/betting";
+import { parseCard, seededRandom } from "../../src/cards";
 import { analyzeHand } from "../../src/coach";
+import { equityAgainstRanges } from "../../src/equity";
 import { runToEnd } from "../../src/slices";
 import { randomHand } from "../support/randomHand";
 import { writtenHand } from "../support/writtenHand";
@@ -79,6 +81,31 @@ describe("before the flop", () => {
     assert.equal(onBubble.risk, "High");
     assert.deepEqual(gist(lastOf(hand)), ["good", "pricedIn", null, null]);
     assert.deepEqual(analyze(hand).assumed, ["chipsOnly"]);
+  });
+
+  test("a short all-in counts against the hero only in the pot that it can win", () => {
+    const overShove = (shortStack) =>
+      lastOf({
+        stacks: [shortStack, 2_000, 2_000],
+        heroSeat: 2,
+        hands: [null, null, "AhQd"],
+        actions: "allin, allin, allin"
+      });
+    const [tiny, equal] = [50, 2_000].map(overShove);
+    const against = (ranges) =>
+      runToEnd(
+        equityAgainstRanges(
+          ["Ah", "Qd"].map(parseCard),
+          ranges.map(({ weights }) => weights.map((percent) => percent / 100)),
+          [],
+          seededRandom(9),
+          20_000
+        )
+      );
+    const byPot = (150 * against(tiny.ranges) + 3_900 * against(tiny.ranges.slice(1))) / 4_050;
+    assert.ok(Math.abs(tiny.equity - byPot) < 0.02, `${tiny.equity} for ${byPot}`);
+    assert.deepEqual(gist(tiny), ["good", "pricedIn", null, null]);
+    assert.ok(Math.abs(equal.equity - against(equal.ranges)) < 0.02);
   });
 
   test("a forgotten suit withholds the judgement only where it would change it", () => {
