@@ -78,6 +78,9 @@ test("Spanish takes its marks from the region", async () => {
 test("an amount can be composed with a Chinese input method", async () => {
   const { page, buyIn } = await openBuyIn("zh-Hans", "zh-CN", CHINESE);
   const keyboard = await page.context().newCDPSession(page);
+  await buyIn.focus();
+  // The field selects its text from a timer after it takes the focus, sooner than a person could type.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   await buyIn.fill("1");
   for (const text of ["w", "wa", "wan"]) {
     await keyboard.send("Input.imeSetComposition", {
