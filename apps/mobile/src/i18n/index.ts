@@ -1,5 +1,6 @@
 export { readAmount, type AmountReading } from "./amounts/readAmount";
 export type { AmountRefusal } from "./amounts/refusals";
+export { closeChineseGaps } from "./formats/conventions";
 export type { Formats } from "./formats/createFormats";
 export { LanguageProvider, useFormat, useLanguage, usePokerWords, useTypeface } from "./LanguageProvider";
 export { LANGUAGE_NAMES, LANGUAGES } from "./languages";

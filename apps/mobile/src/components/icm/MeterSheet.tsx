@@ -4,7 +4,7 @@ import type { AllInPrice } from "@trainer/engine/solver";
 import { useTranslation } from "react-i18next";
 
 import { AppText, Notice, Panel, Sheet, StatLine } from "@/components/kit";
-import { useFormat } from "@/i18n";
+import { closeChineseGaps, useFormat } from "@/i18n";
 import { meterReason, playersIn } from "@/utilities/icm/meterReason";
 
 import { PricePanel } from "./CallPrice";
@@ -29,13 +29,15 @@ export function MeterSheet({ onClose, log, reading, seatName, price }: MeterShee
 
   const name = seatName(reading.opponentSeat);
   const factor = format.number(reading.bubbleFactor, 2);
+  const reason = t(`reason.${meterReason(reading, field, log.heroSeat)}`, { name, factor });
+  const against = t("meter.against", { name, stake: format.chips(Math.round(reading.stake)) });
   return (
     <Sheet visible title={t("meter.spoken", { band: t(`meter.band.${reading.band}`) })} onClose={onClose}>
-      <AppText>{t(`reason.${meterReason(reading, field, log.heroSeat)}`, { name, factor })}</AppText>
+      <AppText>{closeChineseGaps(reason)}</AppText>
       {reading.approximate && <Notice message={t("meter.approximate")} />}
       {price && <PricePanel price={price} />}
       <Panel>
-        <AppText bold>{t("meter.against", { name, stake: format.chips(Math.round(reading.stake)) })}</AppText>
+        <AppText bold>{closeChineseGaps(against)}</AppText>
         <EquityBars reading={reading} />
         <AppText variant="small" tone="muted">
           {t("meter.units")}

@@ -14,6 +14,10 @@ interface Conventions {
 const STARTS_WITH_I_SOUND = /^h?[ií](?![aeo]|jack)/i;
 const HAN = /[\u4e00-\u9fff]/;
 const gapBeside = (character: string): string => (HAN.test(character) ? "" : " ");
+const GAP_IN_CHINESE = new RegExp(`(${HAN.source}) (?=${HAN.source})`, "g");
+
+/** A Chinese sentence leaves a space beside a position such as CO, which a Chinese name in its place must not keep. */
+export const closeChineseGaps = (sentence: string): string => sentence.replace(GAP_IN_CHINESE, "$1");
 
 export const CONVENTIONS: Record<Language, Conventions> = {
   en: {

@@ -4,6 +4,7 @@ import type { MadeHand } from "@trainer/engine/evaluator";
 import { COMMON_LEAKS } from "@trainer/shared/schemas";
 import type { i18n } from "i18next";
 
+import { closeChineseGaps } from "../formats/conventions";
 import type { Formats } from "../formats/createFormats";
 import { cacheBy } from "../formats/intlCache";
 import { nameCard, nameMadeHand } from "./cardWords";
@@ -44,7 +45,7 @@ export function createPokerWords(translator: i18n, locale: string, formats: Form
     cardName,
     cardNames: (cards) => formats.list(cards.map(cardName)),
     madeHand: (made) => nameMadeHand(t, made, "title"),
-    narrate: (frame, options) => narrateFrame(t, formats, frame, options),
+    narrate: (frame, options) => closeChineseGaps(narrateFrame(t, formats, frame, options)),
     position: abbreviatePosition,
     positionName: cacheBy((position: Position) => t(`position.${position}`)),
     street: (street) => t(`street.${street}`),

@@ -67,7 +67,7 @@ test("cards are spoken in full for a screen reader", () => {
   const flop = { kind: "deal", street: "flop", cards: ["As", "Th", "2c"] };
   assert.equal(narrated(flop)[0], "The flop is As Th 2c");
   assert.deepEqual(narrated(flop, { spoken: true }).slice(1), [
-    "翻牌是 黑桃A、红桃10 和梅花2",
+    "翻牌是黑桃A、红桃10 和梅花2",
     "El flop trae as de picas, diez de corazones y dos de tréboles"
   ]);
   assert.equal(ALL_WORDS[2].cardName("Qx"), "dama de palo desconocido");
@@ -127,4 +127,11 @@ test("200 opponents have distinct names that fit a narrow seat", () => {
     assert.equal(new Set(names).size, 200);
     names.forEach((name) => assert.match(name, /^(\p{Script=Latin}{2,6}|\p{Script=Han}{2,3})$/u));
   }
+});
+
+test("Chinese leaves a space beside a position, and none beside a Chinese name", () => {
+  const [, chinese] = ALL_WORDS;
+  const event = { kind: "action", seat: 1, type: "raise", amount: 2400, added: 2400, allIn: false };
+  const raiseBy = (name) => chinese.narrate({ event, seats: [] }, { heroSeat: 0, seatName: () => name });
+  assert.deepEqual(["CO", "静怡"].map(raiseBy), ["CO 加注到 2,400", "静怡加注到 2,400"]);
 });
