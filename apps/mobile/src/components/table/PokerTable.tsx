@@ -1,5 +1,5 @@
 import type { SeatFrame, TableFrame } from "@trainer/engine/betting";
-import { memo, useMemo, useState } from "react";
+import { memo, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -41,13 +41,15 @@ function moodOf({ seat, folded, won }: SeatFrame, toAct: number | null): SeatMoo
 
 /** Draws a frame in all the room that its parent gives it. It is at full size from 356 by 340. */
 export const PokerTable = memo(function PokerTable(props: PokerTableProps) {
-  const [room, setRoom] = useState<Size | null>(null);
+  const [measured, setMeasured] = useState<Size | null>(null);
+  // Deferred, so that the parts drawn after the paint change size together with the rest.
+  const room = useDeferredValue(measured) ?? measured;
   return (
     <View
       testID="poker-table"
       style={ROOM}
       // A screen under another one measures nothing, and keeps the room that it had.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setRoom(layout)}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setMeasured(layout)}
     >
       {room && <TableTop {...props} room={room} />}
     </View>
