@@ -74,6 +74,8 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
   const owed = isBettingOver ? undefined : sitting.unreviewed[0];
   // Deferred, so that the new hand is drawn in full before the work begins.
   useLateReviews(useDeferredValue(owed));
+  // The meter and the price are drawn after the paint, so they are worked out then too.
+  const risk = useRiskReading(useDeferredValue(playback.log));
 
   function saveHand() {
     const hand = handToReview(run);
@@ -93,7 +95,7 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
     standing,
     phase,
     playback,
-    risk: useRiskReading(playback.log),
+    risk,
     review,
     dealer: useDealer(sitting, phase === "dealing" && !isPaused),
     keeper,
