@@ -74,8 +74,9 @@ export function useTablePlay(sitting: Sitting, isPaused: boolean): TablePlay {
   const owed = isBettingOver ? undefined : sitting.unreviewed[0];
   // Deferred, so that the new hand is drawn in full before the work begins.
   useLateReviews(useDeferredValue(owed));
-  // The meter and the price are drawn after the paint, so they are worked out then too.
-  const risk = useRiskReading(useDeferredValue(playback.log));
+  // The meter is drawn after the paint, and worked out then too. A sheet, which pauses play, needs it at once.
+  const paintedLog = useDeferredValue(playback.log);
+  const risk = useRiskReading(isPaused ? playback.log : paintedLog);
 
   function saveHand() {
     const hand = handToReview(run);
