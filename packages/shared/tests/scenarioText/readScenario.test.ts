@@ -42,6 +42,8 @@ const REQUESTS = {
     "hj calls a shove from utg, I'm in the bb with 15bb": "9 Middle BB 15 any, UTG shove, HJ call",
     "BB vs BTN open 18bb": "9 Middle BB 18 any, BTN open",
     "I'm on the button at a 6-max table with 8 big blinds": "6 Middle BTN 8 any",
+    "table with 6, I'm on the button with 20bb": "6 Middle BTN 20 any",
+    "CO at an 8-max table with twenty five bigs": "8 Middle CO 25 any",
     "a table with 7 players, CO, 9bb left, two off the money": "7 Bubble CO 9 any",
     "on the button at a final table of six with 14bb": "6 FinalTable BTN 14 any",
     "I'm first to act with 100bb, early in the tournament": "9 LateReg UTG 100 any",
@@ -72,6 +74,7 @@ const REQUESTS = {
     "el botón no va, la chica sube, yo grande 30bb": "9 Middle BB 30 any, SB open",
     "fase media, el CO hace un open a 2,25x, yo en SB con QQ": "9 Middle SB 25 QQ, CO open 2.25",
     "Estoy en el hijack con as-rey de distinto palo y 40 ciegas, nadie ha abierto": "9 Middle HJ 40 AKo",
+    "mesa con seis, estoy en el botón con 20bb": "6 Middle BTN 20 any",
     "Me quedan 8 ciegas en el botón, mesa final de 5": "5 FinalTable BTN 8 any",
     "Hablo primero en una mesa con 9 ciegas, a dos puestos del dinero": "9 Bubble UTG 9 any"
   }

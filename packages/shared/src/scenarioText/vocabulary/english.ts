@@ -4,6 +4,8 @@ import { counting, type Lexicon } from "./lexicon";
 const NO_SIZE = "(?!\\d|([.,]\\d)? (bb|x))";
 /** "The big" is a seat, and "a big stack" is not. */
 const NO_NOUN = "(?! (stack|raise|open|pair|pocket|ace|slick|hand|pot|bet|field|siz|suited|card|3 bet))";
+/** "A table with 6" is a size, and "a table with 6bb" a stack. */
+export const NO_STACK = "(?! \\w+([.,]\\d| \\w+)? (bb|big|blind|ciega))";
 const MONEY = "(the )?(money|cash|itm)";
 /** In "a squeeze spot" the action is the hero's own to choose. */
 export const SPOT_NAME = "squeeze|re (shove|jam|steal)|3 bet|steal|shove|jam|push|open|rfi";
@@ -75,7 +77,7 @@ export const ENGLISH: Lexicon = {
     half: "and a half",
     seats: "max|handed|seats?|seater|man",
     players: "players?|people|guys?",
-    tableOf: "table (of|for)",
+    tableOf: `table (of|for|with${NO_STACK})`,
     left: "left|remain(ing)?",
     pair: "pockets?( pair)?|pair",
     suited: "suited",

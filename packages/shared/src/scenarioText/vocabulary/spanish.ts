@@ -1,4 +1,4 @@
-import { SPOT_NAME } from "./english";
+import { NO_STACK, SPOT_NAME } from "./english";
 import { counting, type Lexicon } from "./lexicon";
 
 const MONEY = "(los |el )?(premios|dinero|cobros|itm)";
@@ -76,7 +76,7 @@ export const SPANISH: Lexicon = {
     half: "y medi[oa]",
     seats: "asientos",
     players: "jugadores|personas",
-    tableOf: "mesa (de|para)",
+    tableOf: `mesa (de|para|con${NO_STACK})`,
     left: "queda(n|mos)|restantes",
     pair: "par(eja)?( de (mano|bolsillo))?",
     suited: "(del )?mismo palo|suitead[oa]s?|de color",
